@@ -1,0 +1,4 @@
+export interface HapticsService {
+  triggerTap(): void;
+  triggerSuccess(): void;
+}

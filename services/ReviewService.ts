@@ -1,0 +1,5 @@
+export interface ReviewService {
+  /** Resolves whether or not the system showed its prompt. */
+  requestReview(): Promise<void>;
+  openStorePage(): Promise<void>;
+}
