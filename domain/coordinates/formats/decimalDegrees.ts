@@ -1,0 +1,13 @@
+import type {Axis} from '../axis';
+import {formatAngle} from '../formatAngle';
+import type {LatLon} from '../types';
+
+/** Formats `point` as signed degrees with five decimals: `47.37212, 8.54268`. */
+export function formatDecimalDegrees(point: LatLon): string {
+  return `${formatSignedAngle(point.lat, 'lat')}, ${formatSignedAngle(point.lon, 'lon')}`;
+}
+
+function formatSignedAngle(angleDeg: number, axis: Axis): string {
+  const {hemisphere, magnitude} = formatAngle(angleDeg, axis, 'dd');
+  return hemisphere === 'S' || hemisphere === 'W' ? `-${magnitude}` : magnitude;
+}

@@ -1,0 +1,12 @@
+import {formatAxes} from '../formatAngle';
+import type {LatLon} from '../types';
+
+/** Returns the two halves of `formatDegreesMinutes`, latitude first. */
+export function formatDegreesMinutesAxes(point: LatLon): [string, string] {
+  return formatAxes(point, 'dm');
+}
+
+/** Formats `point` as geocaching listings do: `N 47° 22.327' E 008° 32.561'`. */
+export function formatDegreesMinutes(point: LatLon): string {
+  return formatDegreesMinutesAxes(point).join(' ');
+}
