@@ -1,0 +1,3 @@
+import type {CodeTableDefinition} from '../../types';
+
+export const DRAWN_TABLES: CodeTableDefinition[] = [];

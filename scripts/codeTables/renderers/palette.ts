@@ -1,0 +1,23 @@
+/** The named colours of flags and colour codes. */
+export const PALETTE = {
+  black: '#111111',
+  blue: '#1450D2',
+  brown: '#8B4A1C',
+  cyan: '#00E0F0',
+  green: '#14A03C',
+  grey: '#8C8C8C',
+  indigo: '#3F1C8C',
+  lightblue: '#9CD2F5',
+  magenta: '#F020E0',
+  maroon: '#7A1420',
+  navy: '#12307E',
+  orange: '#FF8A00',
+  pink: '#FF9EC4',
+  purple: '#64249B',
+  red: '#E01E1E',
+  slate: '#708090',
+  turquoise: '#35D6CB',
+  violet: '#9628D2',
+  white: '#FFFFFF',
+  yellow: '#FFDC00',
+};
