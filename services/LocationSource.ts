@@ -7,6 +7,7 @@ import type {Unsubscribe} from './Unsubscribe';
  *   before the first request and after a denial.
  * - `blocked`: only the system settings can grant it.
  * - `services-disabled`: location is switched off for the whole device.
+ *   Android reports this only through `LocationObserver.onError`.
  */
 export type LocationPermission =
   'granted' | 'approximate' | 'requestable' | 'blocked' | 'services-disabled';
