@@ -1,0 +1,19 @@
+<resources xmlns:tools="http://schemas.android.com/tools">
+
+    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+        <item name="colorAccent">@color/app_accent</item>
+        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="android:windowBackground">@color/app_background</item>
+        <item name="android:windowLightStatusBar">false</item>
+    </style>
+
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:statusBarColor">@android:color/transparent</item>
+        <item name="android:windowLightStatusBar">@bool/is_light_theme</item>
+        <!-- Up to Android 11, the launch screen is the window background. -->
+        <item name="android:windowBackground">@drawable/launch_screen</item>
+        <!-- From Android 12, it is the launcher icon on this colour. -->
+        <item name="android:windowSplashScreenBackground" tools:targetApi="31">@color/app_background</item>
+    </style>
+
+</resources>

@@ -1,0 +1,6 @@
+module.exports = {
+  project: {
+    ios: {automaticPodsInstallation: true},
+  },
+  // No `assets` entry: Gradle and Xcode read assets/fonts/ directly.
+};
