@@ -1,0 +1,30 @@
+import {splitCodeWords} from './codeGroups';
+import {
+  createGroupCode,
+  decodeGroups,
+  encodeGroups,
+  type Transcription,
+} from './groupCode';
+import {MORSE_ALPHABET} from './morseAlphabet';
+
+const MORSE_CODE = createGroupCode(Object.entries(MORSE_ALPHABET));
+const GAP_PATTERN = /([\s/|,;]+)/;
+
+/** Separates letters by a space and words by "/". */
+export function encodeMorse(text: string): Transcription {
+  return encodeGroups(text, MORSE_CODE);
+}
+
+/** Scouts end each letter with one slash and each word with two. */
+function convertScoutNotation(morse: string): string {
+  return morse.includes('//') && /[^\s/]\/[^\s/]/.test(morse)
+    ? morse.replace(/\/+/g, slashes => (slashes.length === 1 ? ' ' : '/'))
+    : morse;
+}
+
+export function decodeMorse(morse: string): Transcription {
+  const dotsAndDashes = convertScoutNotation(morse)
+    .replace(/[·•∙⋅●]/g, '.')
+    .replace(/_/g, '-');
+  return decodeGroups(splitCodeWords(dotsAndDashes, GAP_PATTERN), MORSE_CODE);
+}

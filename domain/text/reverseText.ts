@@ -1,0 +1,3 @@
+export function reverseText(text: string): string {
+  return Array.from(text).reverse().join('');
+}
