@@ -37,7 +37,7 @@ function convertBytesToText(bytes: Uint8Array): string {
 export function decodeBase64(base64: string): Result<string, Base64Error> {
   const symbols = normalizeTypedText(base64)
     .replace(/\s/g, '')
-    .replace(/={1,2}$/, '');
+    .replace(/[=]{1,2}$/, '');
   const invalidIndex = symbols.search(/[^\w+/-]/);
   if (invalidIndex >= 0) {
     const [character] = symbols.slice(invalidIndex);
