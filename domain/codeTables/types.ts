@@ -58,7 +58,10 @@ export interface CodeSymbol extends Glyph {
   plain: string;
   /** Further readings, such as J for a glyph that stands for I and J. */
   plaintextAlternatives?: string[];
-  /** The reading in digit mode; see `CodeTable.digitMode`. */
+  /**
+   * The reading in digit mode; see `CodeTable.digitMode`. It may be punctuation
+   * (teleprinter tape) or equal `plain` (the 0 of French Braille).
+   */
   digit?: string;
   /** A number or letter sign without text: `plain` only labels its key. */
   isControl?: boolean;

@@ -58,6 +58,8 @@ function buildSymbols(definition: CodeTableDefinition): CodeSymbol[] {
     return {
       id: occurrence === 1 ? readings.plain : `${readings.plain}_${occurrence}`,
       ...readings,
+      // A digit with a symbol of its own still follows the number sign.
+      digit: definition.digitSigns && isNumber(key) ? key : readings.digit,
       isControl:
         (definition.digitSigns && CONTROL_KEYS.includes(key)) || undefined,
       ...minifyGlyph(glyph),
@@ -81,8 +83,11 @@ function renderGlyphs(definition: CodeTableDefinition): readonly GlyphEntry[] {
 function parseReadings(
   key: string,
 ): Pick<CodeSymbol, 'plain' | 'plaintextAlternatives' | 'digit'> {
-  const readings = key === '/' ? [key] : key.split('/');
-  const digit = readings.every(isNumber) ? undefined : readings.find(isNumber);
+  // A slash at the end of `key` is a reading, not a separator.
+  const readings = key.split(/\/(?=.)/);
+  const digit = readings.some(hasLetter)
+    ? readings.find(reading => !hasLetter(reading))
+    : undefined;
   const [plain, ...alternatives] = readings.filter(
     reading => reading !== digit,
   );
@@ -91,6 +96,10 @@ function parseReadings(
     plaintextAlternatives: alternatives.length > 0 ? alternatives : undefined,
     digit,
   };
+}
+
+function hasLetter(text: string): boolean {
+  return /\p{L}/u.test(text);
 }
 
 function minifyGlyph(glyph: Glyph): Glyph {

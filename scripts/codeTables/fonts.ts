@@ -45,7 +45,12 @@ export function readFontCredit(fontPackage: string): FontCredit {
   const {family, license} = JSON.parse(
     readFileSync(resolvePackagePath(fontPackage, 'metadata.json'), 'utf8'),
   );
-  return {family, license: license.type, copyright: license.attribution};
+  const [{copyright}] = loadSubsets(fontPackage);
+  return {
+    family,
+    license: license.type,
+    copyright: copyright ?? license.attribution,
+  };
 }
 
 function loadSubsets(fontPackage: string): Font[] {

@@ -1,12 +1,12 @@
 export type MappingEntry = [key: string, value: string];
 
-/** Splits whitespace-separated `key=value` entries. A key may itself be `=`. */
+/** Splits whitespace-separated `key=value` entries. Only keys may contain `=`. */
 export function parseMapping(mapping: string): MappingEntry[] {
   return mapping
     .trim()
     .split(/\s+/)
     .map(entry => {
-      const separatorIndex = entry.indexOf('=', 1);
+      const separatorIndex = entry.lastIndexOf('=');
       if (separatorIndex < 1 || separatorIndex === entry.length - 1) {
         throw new Error(`Mapping entry "${entry}" is not key=value.`);
       }
@@ -32,4 +32,9 @@ export function formatMapping(valuesByKey: Record<string, string>): string {
     .sort(([firstKey], [secondKey]) => getRank(firstKey) - getRank(secondKey))
     .map(([key, value]) => `${key}=${value}`)
     .join(' ');
+}
+
+/** Parses the comma-separated numbers of a mapping's `value`. */
+export function parseCounts(value: string): number[] {
+  return value.split(',').map(Number);
 }

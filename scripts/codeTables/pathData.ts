@@ -80,6 +80,13 @@ export function getCenteredOffset(
   return (index - (count - 1) / 2) * pitch;
 }
 
+/** Rotates `pathData` clockwise around `CENTER`. */
+export function rotatePath(pathData: string, angleDeg: number): string {
+  return svgPath(pathData)
+    .rotate(angleDeg, ...CENTER)
+    .toString();
+}
+
 /** Rewrites `pathData` with relative coordinates of one decimal. */
 export function minifyPath(pathData: string): string {
   return svgPath(pathData).abs().round(1).rel().round(1).toString();

@@ -46,6 +46,8 @@ export interface FontDefinition extends DefinitionBase {
   mapping: string;
   /** Centres each glyph vertically, for pictures that share no baseline. */
   isCentered?: boolean;
+  /** Thickens the hairlines of a font by stroking its outlines as well. */
+  isEmboldened?: boolean;
 }
 
 /** Glyphs given one by one. */

@@ -10,6 +10,7 @@ const MAX_INK_WIDTH = 116;
 const MAX_LINE_HEIGHT = 90;
 const SIDE_MARGIN = 10;
 const MIN_GLYPH_WIDTH = 44;
+const EMBOLDENING_STROKE = 1.5;
 
 /** A path and its bounds in em units, with the y axis pointing up. */
 interface Outline {
@@ -46,7 +47,15 @@ export function renderFontGlyphs(definition: FontDefinition): GlyphEntry[] {
       .scale(scale, -scale)
       .translate(width / 2, GLYPH_HEIGHT / 2)
       .toString();
-    return [entries[index][0], {width, glyphAsset}];
+    const glyph = definition.isEmboldened
+      ? {
+          width,
+          glyphAsset,
+          fillPath: glyphAsset,
+          strokeWidth: EMBOLDENING_STROKE,
+        }
+      : {width, glyphAsset};
+    return [entries[index][0], glyph];
   });
 }
 

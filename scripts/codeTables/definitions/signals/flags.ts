@@ -94,13 +94,13 @@ export const FLAGS_TABLES: CodeTableDefinition[] = [
     preview: ['A', 'C', 'E'],
     renderGlyph: renderFlag,
     mapping: `
-      A/1=cross(WB) B/2=nest(BW) C/3=saltire(BY) D/4=q(WRRW) E/5=h(YRY)
+      A/1=cross(WB) B/2=nest(BW) C/3=saltire(BY) D/4=q(RWWR) E/5=h(YRY)
       F/6=h(BWR) G/7=v(BWB) H/8=h(W) I/J/9=v(YB) K=cross(WB)&rising(WB)
       L=cross(WB)&cross(WB) M=cross(WB)&nest(BW) N=cross(WB)&saltire(BY)
-      O=cross(WB)&q(WRRW) P=cross(WB)&h(YRY) Q=cross(WB)&h(BWR)
+      O=cross(WB)&q(RWWR) P=cross(WB)&h(YRY) Q=cross(WB)&h(BWR)
       R=cross(WB)&v(BWB) S=cross(WB)&h(W) T=cross(WB)&v(YB)
       V=nest(BW)&rising(WB) U=nest(BW)&cross(WB) W=nest(BW)&nest(BW)
-      X=nest(BW)&saltire(BY) Y=nest(BW)&q(WRRW) Z=nest(BW)&h(YRY) 0=rising(WB)
+      X=nest(BW)&saltire(BY) Y=nest(BW)&q(RWWR) Z=nest(BW)&h(YRY) 0=rising(WB)
     `,
   },
   {

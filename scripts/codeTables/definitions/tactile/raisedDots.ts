@@ -1,4 +1,6 @@
+import {renderPigpen} from '../../renderers/boxes';
 import {renderEightDotCell, renderSixDotCell} from '../../renderers/braille';
+import {renderDotColumns} from '../../renderers/dots';
 import type {CodeTableDefinition} from '../../types';
 import {BRAILLE_DIGITS_NOTE} from '../notes';
 
@@ -111,6 +113,56 @@ export const RAISED_DOTS_TABLES: CodeTableDefinition[] = [
       f=124 g=1245 h=125 i=24 j=245 k=13 l=123 m=134 n=1345 o=135 p=1234 q=12345
       r=1235 s=234 t=2345 u=136 v=1236 w=2456 x=1346 y=13456 z=1356 1=16 2=126
       3=146 4=1456 5=156 6=1246 7=12456 8=1256 9=246 0=346
+    `,
+  },
+  {
+    id: 'barbier',
+    category: 'tactile',
+    name: {
+      en: 'Night writing (Barbier)',
+      de: 'Nachtschrift (Barbier)',
+      fr: 'Écriture nocturne (Barbier)',
+    },
+    aliases: {
+      en: ['sonography', 'raised dots'],
+      de: ['Sonographie', 'Punktschrift'],
+      fr: ['sonographie', 'points en relief'],
+    },
+    note: {
+      en: 'The signs stand for French sounds, so there is no H.',
+      de: 'Die Zeichen stehen für französische Laute, daher fehlt das H.',
+      fr: 'Les signes notent des sons ; il n’y a donc pas de H.',
+    },
+    source: 'Barbier’s sonography',
+    verifiedAgainst: 'GC Wizard',
+    renderGlyph: renderDotColumns,
+    mapping: `
+      A=1,1 I=1,2 O=1,3 U=1,4 É=1,5 È=1,6 AN=2,1 IN=2,2 ON=2,3 UN=2,4 EU=2,5
+      OU=2,6 B=3,1 D=3,2 G=3,3 J=3,4 V=3,5 Z=3,6 P=4,1 T=4,2 Q/C/K=4,3 CH=4,4
+      F=4,5 S=4,6 L=5,1 M=5,2 N=5,3 R=5,4 GN=5,5 LL=5,6 OI=6,1 OIN=6,2 IAN=6,3
+      IEN=6,4 ION=6,5 IEU=6,6
+    `,
+  },
+  {
+    id: 'lana-terzi',
+    category: 'tactile',
+    name: {
+      en: 'Lana de Terzi alphabet',
+      de: 'Lana-de-Terzi-Alphabet',
+      fr: 'Alphabet de Lana de Terzi',
+    },
+    aliases: {
+      en: ['blind', 'tactile'],
+      de: ['Blindenschrift', 'Tastschrift'],
+      fr: ['aveugle', 'tactile'],
+    },
+    source: 'Lana de Terzi’s alphabet for the blind',
+    verifiedAgainst: 'GC Wizard',
+    renderGlyph: renderPigpen,
+    mapping: `
+      A=RB. B=BL. C=TR. D=TL. E=TBL. F=TRB. G=RBL. H=TRL. I=TL.. J=TR.. L=TRB..
+      M=TRBL. N=TRBL.. O=RB.. P=TBL... R=TRL.. S=TBL.. T=BL.. U=RBL.. V=BL...
+      Z=TL...
     `,
   },
 ];
