@@ -1,0 +1,51 @@
+import {createCircle} from '../../pathData';
+import type {CodeTableDefinition} from '../../types';
+import {BOLD_STROKE, createCircles, createStrokedGlyphs} from './glyphs';
+
+export const STANDARD_GALACTIC_TABLE: CodeTableDefinition = {
+  id: 'standard-galactic',
+  category: 'fiction',
+  name: {
+    en: 'Standard Galactic Alphabet',
+    de: 'Standard Galactic Alphabet',
+    fr: 'Alphabet galactique standard',
+  },
+  aliases: {
+    en: ['SGA', 'Minecraft', 'enchanting table', 'Commander Keen'],
+    de: ['SGA', 'Minecraft', 'Zaubertisch', 'galaktisch', 'Commander Keen'],
+    fr: ['SGA', 'Minecraft', 'table d’enchantement', 'Commander Keen'],
+  },
+  source: 'The Commander Keen games',
+  verifiedAgainst: 'GC Wizard',
+  credit: 'Commander Keen (id Software)',
+  preview: ['A', 'K', 'Q'],
+  glyphs: createStrokedGlyphs(BOLD_STROKE, [
+    ['A', 'M22 82H38V36A18 18 0 0 1 74 36V40'],
+    ['B', 'M50 18V36L80 82H20'],
+    ['C', 'M46 42V54L55 62V84', createCircle([46, 20], 7)],
+    ['D', 'M20 24H80M20 48L80 76'],
+    ['E', 'M22 18V82H78', createCircle([74, 22], 7)],
+    ['F', 'M18 38H82', createCircles(7, [21, 62], [50, 62], [79, 62])],
+    ['G', 'M60 18V82M38 52H60'],
+    ['H', 'M20 20H80M20 42H80M50 42V82'],
+    ['I', 'M50 18V39M50 61V82'],
+    ['J', 'M50 16V26M50 45V55M50 74V84'],
+    ['K', 'M50 18V82', createCircles(7, [27, 50], [73, 50])],
+    ['L', 'M38 18V82', createCircles(7, [63, 33], [63, 67])],
+    ['M', 'M78 18V82H22', createCircle([25, 22], 7)],
+    ['N', 'M68 18V42L38 82', createCircle([35, 22], 7)],
+    ['O', 'M32 18H66V40L36 82'],
+    ['P', 'M37 42V84M63 16V58', createCircles(7, [37, 19], [63, 81])],
+    ['Q', 'M22 44H78V82H22', createCircle([50, 20], 7)],
+    ['R', '', createCircles(8, [26, 28], [74, 28], [26, 72], [74, 72])],
+    ['S', 'M36 18V48H64V82'],
+    ['T', 'M24 18H72V58', createCircle([72, 80], 7)],
+    ['U', 'M18 62H82', createCircles(7, [36, 38], [64, 38])],
+    ['V', 'M50 18V58M20 58H80M20 80H80'],
+    ['W', '', createCircles(8, [50, 30], [24, 70], [76, 70])],
+    ['X', 'M74 18L30 82', createCircle([30, 22], 7)],
+    ['Y', 'M37 18V82M63 18V82'],
+    ['Z', 'M28 82V38L50 18L72 38V82'],
+    ['.', 'M18 80H22M40 80H60M78 80H82'],
+  ]),
+};
