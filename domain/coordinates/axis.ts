@@ -9,3 +9,12 @@ export function getHemisphere(axis: Axis, isNegative: boolean): Hemisphere {
   }
   return isNegative ? 'W' : 'E';
 }
+
+export function getOtherAxis(axis: Axis): Axis {
+  return axis === 'lat' ? 'lon' : 'lat';
+}
+
+/** Multiplies `magnitudeDeg` by `sign` (1 or −1) without producing −0. */
+export function applySign(magnitudeDeg: number, sign: number): number {
+  return magnitudeDeg === 0 ? 0 : sign * magnitudeDeg;
+}
