@@ -45,7 +45,9 @@ module.exports = {
       ],
       transform: {
         '\\.(js|mjs|ts|tsx)$': 'babel-jest',
+        '\\.svg$': './test/setup/svgTransformer.js',
       },
+      setupFilesAfterEnv: ['./test/setup/reactNative.js'],
       setupFiles: ['./test/setup/fastCheck.js'],
     },
   ],

@@ -1,0 +1,11 @@
+import {useMemo} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
+import {I18nextProvider} from 'react-i18next';
+import {useLanguage} from '../../hooks/useLanguage';
+import {createI18n} from '../../i18n/createI18n';
+
+export function LanguageProvider({children}: PropsWithChildren): ReactElement {
+  const language = useLanguage();
+  const i18n = useMemo(() => createI18n(language), [language]);
+  return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
+}

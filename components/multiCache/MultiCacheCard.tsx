@@ -1,0 +1,3 @@
+export function MultiCacheCard(): null {
+  return null;
+}

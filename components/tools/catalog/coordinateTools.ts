@@ -1,0 +1,3 @@
+import type {ToolMetadata} from './ToolMetadata';
+
+export const COORDINATE_TOOLS: ToolMetadata[] = [];

@@ -1,0 +1,12 @@
+import {z} from 'zod';
+
+export const latLonSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+});
+
+export const coordinateSchema = latLonSchema.extend({
+  alt: z.number().nullable(),
+  accuracyM: z.number().nullable(),
+  timestamp: z.number(),
+});

@@ -1,0 +1,20 @@
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAppDispatch} from '../redux/hooks';
+import {showToast} from '../redux/slices/toastSlice';
+
+/** Returns a function that runs an action in another app and reports its failure in a toast. */
+export function useExternalAction(): (action: () => Promise<void>) => void {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  return useCallback(
+    action => {
+      action().catch(() =>
+        dispatch(
+          showToast({message: t('common.externalActionFailed'), isError: true}),
+        ),
+      );
+    },
+    [dispatch, t],
+  );
+}

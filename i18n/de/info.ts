@@ -1,0 +1,49 @@
+import type {info as source} from '../en/info';
+import type {Translation} from '../types';
+
+export const info: Translation<typeof source> = {
+  title: 'Info',
+  subtitle: 'Einstellungen und mehr zu Cachette',
+  lengthUnit: {label: 'Längeneinheit', m: 'Meter', ft: 'Fuß'},
+  mapResolution: {
+    label: 'Kartenauflösung',
+    low: 'Niedrig',
+    normal: 'Normal',
+    high: 'Hoch',
+    hint: 'Höher zeigt mehr Details und braucht mehr Daten.',
+  },
+  language: {label: 'Sprache', system: 'System'},
+  rate: {
+    title: 'App bewerten',
+    storeTitle: 'Store-Seite öffnen',
+    storeDescription:
+      'Kein Bewertungsfenster? Dort kannst du Cachette bewerten.',
+  },
+  support: 'Support',
+  privacySummary:
+    'Kein Konto, kein Tracking. Nur Kartenkacheln kommen aus dem Internet.',
+  version: 'Version {{version}}',
+  legal: {
+    title: 'Rechtliches',
+    subtitle: 'Datenschutz, Quellen und Lizenzen',
+    privacy: {
+      title: 'Datenschutz',
+      text: 'Cachette kommt ohne Konto, Werbung und Analyse aus und sammelt keine Daten. Deine Projekte, Einstellungen und Eingaben liegen nur auf diesem Handy. Dein Standort wird bei geöffneter App genutzt, die Zwischenablage nur gelesen, wenn du auf Einfügen tippst.',
+    },
+    tiles: {
+      title: 'Was Kartenabrufe verraten',
+      text: 'Die Karte lädt ihre Kacheln von swisstopo oder OpenStreetMap. Der Server sieht deine IP-Adresse, Name und Version dieser App und den Ausschnitt, den du ansiehst – oft also, wo du bist. Bei geschlossener Karte sendet Cachette nichts.',
+    },
+    maps: {
+      title: 'Karten',
+      text: 'Landeskarte und Wanderwege der Schweiz: © swisstopo. Weltkarte: © OpenStreetMap-Mitwirkende, unter der Open Database License.',
+      swisstopoTerms: 'Bedingungen von swisstopo',
+      osmCopyright: 'Urheberrecht von OpenStreetMap',
+      osmFix: 'Kartenfehler melden',
+    },
+    safety: {
+      title: 'Unterwegs',
+      text: 'Positionen, Karten und Ergebnisse können falsch sein, und der Pfeil kennt weder Felswände noch Gewässer oder Privatgrund. Beurteile das Gelände selbst.',
+    },
+  },
+};

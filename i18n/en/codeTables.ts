@@ -1,0 +1,1 @@
+export const codeTables = {} as const;

@@ -1,0 +1,17 @@
+import type {ReactElement} from 'react';
+import {ToolListScreen} from '../screens/ToolListScreen';
+import {COORDINATE_TOOL_SCREENS} from './tools/coordinateToolScreens';
+import {MULTI_CACHE_SCREENS} from './tools/multiCacheScreens';
+import {PUZZLE_TOOL_SCREENS} from './tools/puzzleToolScreens';
+import {ToolsStack} from './tools/ToolsStack';
+
+export function ToolsNavigator(): ReactElement {
+  return (
+    <ToolsStack.Navigator screenOptions={{headerShown: false}}>
+      <ToolsStack.Screen name="ToolList" component={ToolListScreen} />
+      {COORDINATE_TOOL_SCREENS}
+      {PUZZLE_TOOL_SCREENS}
+      {MULTI_CACHE_SCREENS}
+    </ToolsStack.Navigator>
+  );
+}

@@ -1,0 +1,44 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type {LatLon} from '../domain/coordinates/types';
+import type {CodeTablesRoutes} from './CodeTablesNavigator';
+import type {InfoRoutes} from './InfoNavigator';
+import type {CoordinateToolRoutes} from './tools/coordinateToolScreens';
+import type {MultiCacheRoutes} from './tools/multiCacheScreens';
+import type {PuzzleToolRoutes} from './tools/puzzleToolScreens';
+
+export type ToolRouteName = keyof (CoordinateToolRoutes & PuzzleToolRoutes);
+
+export type ToolsRoutes = {ToolList: undefined} & CoordinateToolRoutes &
+  PuzzleToolRoutes &
+  MultiCacheRoutes;
+
+export type TabRoutes = {
+  Location: undefined;
+  Convert: undefined;
+  CodeTables: NavigatorScreenParams<CodeTablesRoutes> | undefined;
+  Tools: NavigatorScreenParams<ToolsRoutes> | undefined;
+  Info: NavigatorScreenParams<InfoRoutes> | undefined;
+};
+
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** Without `point` and `markers` the map follows the live location. */
+  Map: {
+    point?: LatLon;
+    label?: string;
+    markers?: {point: LatLon; label?: string}[];
+  };
+  Compass: undefined;
+};
+
+export type RootNavigation = NativeStackNavigationProp<RootRoutes>;
+
+export type RootScreenProps<Name extends keyof RootRoutes> =
+  NativeStackScreenProps<RootRoutes, Name>;
+
+export type ToolsScreenProps<Name extends keyof ToolsRoutes> =
+  NativeStackScreenProps<ToolsRoutes, Name>;

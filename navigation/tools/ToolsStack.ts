@@ -1,0 +1,4 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ToolsRoutes} from '../routes';
+
+export const ToolsStack = createNativeStackNavigator<ToolsRoutes>();

@@ -1,0 +1,97 @@
+import AxeBuilder from '@axe-core/playwright';
+import {
+  changePreviewOptions,
+  expect,
+  openApp,
+  seedStorage,
+  test,
+} from '../browser/preview';
+
+const VARIANTS = {
+  light: {language: 'en', colorScheme: 'light', width: 390, height: 844},
+  dark: {language: 'en', colorScheme: 'dark', width: 390, height: 844},
+  'de-320': {language: 'de', colorScheme: 'light', width: 320, height: 640},
+  'fr-430': {language: 'fr', colorScheme: 'dark', width: 430, height: 932},
+  'de-large-text': {
+    language: 'de',
+    colorScheme: 'light',
+    width: 390,
+    height: 844,
+    fontScale: 2,
+  },
+};
+
+const ANIMATION_TIMEOUT_MS = 400;
+
+/** Runs in the page. Scales every font size, within the limits that the app sets on a phone. */
+function applyFontScale(fontScale) {
+  const rules = [...document.styleSheets].flatMap(sheet => [...sheet.cssRules]);
+  const inlineStyledElements = document.querySelectorAll('#app [style]');
+  for (const {style} of [...rules, ...inlineStyledElements]) {
+    for (const property of ['fontSize', 'lineHeight']) {
+      if (style?.[property].endsWith('px')) {
+        style[property] = `calc(${style[property]} * var(--font-scale))`;
+      }
+    }
+  }
+  const styleElement = document.createElement('style');
+  styleElement.textContent = `
+    :root {--font-scale: ${fontScale}}
+    [data-testid='screen-header'] {--font-scale: 1.3}
+    [role='tablist'] {--font-scale: 1.1}`;
+  document.head.append(styleElement);
+}
+
+async function listAccessibilityViolations(page) {
+  const {violations} = await new AxeBuilder({page})
+    .setLegacyMode()
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])
+    .analyze();
+  return violations.flatMap(({id, nodes}) =>
+    nodes.map(
+      node => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`,
+    ),
+  );
+}
+
+async function applyVariant(
+  page,
+  {language, colorScheme, width, height, fontScale},
+) {
+  await page.setViewportSize({width, height});
+  await page.emulateMedia({colorScheme});
+  await changePreviewOptions(page, {locale: language});
+  if (fontScale) {
+    await page.evaluate(applyFontScale, fontScale);
+  }
+  await page.evaluate(() => document.fonts.ready);
+}
+
+/**
+ * Renders one state in every variant to build/screenshots/NAME.VARIANT.png, and checks it
+ * with axe in both themes. `prepare` leads from the launched English app to that state;
+ * `beforeCapture` runs for each variant, for example to scroll.
+ */
+export function defineScreenshot(
+  name,
+  {options = {}, storage = {}, beforeLaunch, prepare, beforeCapture} = {},
+) {
+  test(name, async ({page}) => {
+    await seedStorage(page, storage);
+    await beforeLaunch?.(page);
+    await openApp(page, options);
+    await prepare?.(page);
+
+    for (const [variantName, variant] of Object.entries(VARIANTS)) {
+      await applyVariant(page, variant);
+      await beforeCapture?.(page);
+      await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+      await page.screenshot({
+        path: `build/screenshots/${name}.${variantName}.png`,
+      });
+      if (variant.language === 'en') {
+        expect.soft(await listAccessibilityViolations(page)).toEqual([]);
+      }
+    }
+  });
+}
