@@ -33,8 +33,14 @@ body.dark {
     sans-serif;
 }
 
+/* The shadow keeps the dark backdrop out of the antialiased edges between tiles. */
 .dark .leaflet-tile-pane {
-  filter: brightness(0.78);
+  filter: drop-shadow(0 0 0 white) brightness(0.8);
+}
+
+.tile-image {
+  position: absolute;
+  transform-origin: 0 0;
 }
 
 .content {

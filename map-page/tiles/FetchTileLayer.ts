@@ -1,5 +1,6 @@
 import * as L from 'leaflet';
 
+import {TILE_IMAGE_SIZE_PX} from '../../domain/map/tileSource';
 import type {TileOutcome, TileState} from '../../domain/map/tileState';
 import type {TileRequest} from './loadTileImage';
 
@@ -22,7 +23,7 @@ interface TileLoader {
 
 /** A grid of tile images whose owner decides which of them are requested. */
 export class FetchTileLayer extends L.GridLayer {
-  private readonly tilesByImage = new Map<HTMLElement, Tile>();
+  private readonly tilesByElement = new Map<HTMLElement, Tile>();
   private changeTimeoutId: number | undefined;
 
   constructor(
@@ -35,20 +36,20 @@ export class FetchTileLayer extends L.GridLayer {
   }
 
   getTileStates(urls: ReadonlySet<string>): TileState[] {
-    return [...this.tilesByImage.values()]
+    return [...this.tilesByElement.values()]
       .filter(tile => urls.has(tile.url))
       .map(tile => tile.state);
   }
 
   hasLoadedTile(): boolean {
-    return [...this.tilesByImage.values()].some(
+    return [...this.tilesByElement.values()].some(
       tile => tile.state === 'loaded',
     );
   }
 
   /** Requests the pending tiles among `urls` and aborts every other request. */
   requestOnly(urls: ReadonlySet<string>): void {
-    for (const tile of this.tilesByImage.values()) {
+    for (const tile of this.tilesByElement.values()) {
       if (!urls.has(tile.url)) {
         abortRequest(tile);
       } else if (tile.state === 'pending' && !tile.abortController) {
@@ -58,7 +59,7 @@ export class FetchTileLayer extends L.GridLayer {
   }
 
   resetFailedTiles(): void {
-    for (const tile of this.tilesByImage.values()) {
+    for (const tile of this.tilesByElement.values()) {
       if (tile.state !== 'loaded') {
         tile.state = 'pending';
       }
@@ -67,19 +68,22 @@ export class FetchTileLayer extends L.GridLayer {
 
   protected createTile(coords: L.Coords, done: L.DoneCallback): HTMLElement {
     const url = this.loader.getTileUrl(coords);
-    const image = new Image();
+    const element = L.DomUtil.create('div');
+    const image = L.DomUtil.create('img', 'tile-image', element);
     image.alt = '';
+    // Layout would round a width of 256/3 px and leave gaps; a transform is exact.
+    image.style.transform = `scale(${this.getTileSize().x / TILE_IMAGE_SIZE_PX})`;
     // `src` becomes a blob URL, which does not identify the tile.
     image.dataset.url = url;
-    this.tilesByImage.set(image, {
+    this.tilesByElement.set(element, {
       url,
       image,
       state: 'pending',
       abortController: null,
-      showImage: () => done(undefined, image),
+      showImage: () => done(undefined, element),
     });
     this.scheduleChange();
-    return image;
+    return element;
   }
 
   private async requestTile(tile: Tile): Promise<void> {
@@ -97,11 +101,11 @@ export class FetchTileLayer extends L.GridLayer {
     this.loader.onChange();
   }
 
-  private deleteTile(image: HTMLElement): void {
-    const tile = this.tilesByImage.get(image);
+  private deleteTile(element: HTMLElement): void {
+    const tile = this.tilesByElement.get(element);
     if (tile) {
       abortRequest(tile);
-      this.tilesByImage.delete(image);
+      this.tilesByElement.delete(element);
     }
   }
 
