@@ -1,4 +1,7 @@
-/** Writes assets/code-tables/ from scripts/codeTables/definitions/. */
+/**
+ * Writes assets/code-tables/ and docs/code-table-sources.md from
+ * scripts/codeTables/definitions/.
+ */
 import {mkdirSync, rmSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import type {
@@ -13,9 +16,15 @@ import {
 } from './codeTables/buildIndex';
 import {CODE_TABLE_DEFINITIONS} from './codeTables/definitions';
 import {formatLoaderModule} from './codeTables/formatLoaderModule';
+import {formatSourcesPage} from './codeTables/formatSourcesPage';
 import {PROJECT_ROOT} from './lib/paths';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'assets', 'code-tables');
+const SOURCES_PAGE_PATH = path.join(
+  PROJECT_ROOT,
+  'docs',
+  'code-table-sources.md',
+);
 
 function writeJson(baseName: string, content: unknown): void {
   writeFileSync(
@@ -26,6 +35,7 @@ function writeJson(baseName: string, content: unknown): void {
 
 // Built first, so that an invalid definition leaves the output untouched.
 const tables = CODE_TABLE_DEFINITIONS.map(buildCodeTable);
+const credits = buildCredits(CODE_TABLE_DEFINITIONS);
 const summaries: CodeTableSummary[] = [];
 const previews: Record<string, CodeTablePreview> = {};
 
@@ -39,8 +49,11 @@ for (const [index, table] of tables.entries()) {
 }
 writeJson('_index', summaries);
 writeJson('_previews', previews);
-writeJson('_credits', buildCredits(CODE_TABLE_DEFINITIONS));
+writeJson('_credits', credits);
 writeFileSync(
   path.join(OUTPUT_DIRECTORY, 'loader.ts'),
   formatLoaderModule(tables.map(table => table.id)),
+);
+formatSourcesPage(CODE_TABLE_DEFINITIONS, credits).then(page =>
+  writeFileSync(SOURCES_PAGE_PATH, page),
 );

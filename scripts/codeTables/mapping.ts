@@ -1,4 +1,4 @@
-export type MappingEntry = [key: string, value: string];
+type MappingEntry = [key: string, value: string];
 
 /** Splits whitespace-separated `key=value` entries. Only keys may contain `=`. */
 export function parseMapping(mapping: string): MappingEntry[] {

@@ -11,7 +11,7 @@ import type {
 export type GlyphEntry = readonly [key: string, glyph: Glyph];
 
 /** Draws the glyph that `value`, the right side of a mapping entry, names. */
-export type GlyphRenderer = (value: string) => Glyph;
+type GlyphRenderer = (value: string) => Glyph;
 
 interface DefinitionBase
   extends

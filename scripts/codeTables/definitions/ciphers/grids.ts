@@ -141,13 +141,18 @@ export const GRIDS_TABLES: CodeTableDefinition[] = [
       de: ['Tempelritter', 'Malteserkreuz'],
       fr: ['ordre du Temple', 'croix de Malte'],
     },
+    note: {
+      en: 'Some charts swap K and L.',
+      de: 'Manche Tabellen vertauschen K und L.',
+      fr: 'Certaines tables inversent K et L.',
+    },
     source: 'Maltese-cross cipher attributed to the Knights Templar',
-    verifiedAgainst: 'GC Wizard',
+    verifiedAgainst: 'GC Wizard; crypyto, which swaps K and L',
     preview: ['A', 'L', 'U'],
     renderGlyph: renderTemplar,
     mapping: `
-      A=cS B=cW C=cN D=cE E=tE F=tW G=tN H=tS I/J=kS K=kW L=kN M=kE N=x O=cS.
-      P=cW. Q=cN. R=cE. S=tS. T=tW. U=tN. V=tE. W=kN. X=kS. Y=kW. Z=kE.
+      A=cS B=cW C=cN D=cE E=tE F=tW G=tN H=tS I/J=kS K/L=kW L/K=kN M=kE N=x
+      O=cS. P=cW. Q=cN. R=cE. S=tS. T=tW. U=tN. V=tE. W=kN. X=kS. Y=kW. Z=kE.
     `,
   },
 ];

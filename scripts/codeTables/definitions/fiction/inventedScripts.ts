@@ -16,9 +16,9 @@ export const INVENTED_SCRIPTS_TABLES: CodeTableDefinition[] = [
       fr: ['Tolkien', 'runes des nains', 'carte de Thror'],
     },
     note: {
-      en: 'The book draws P and Y a little differently.',
-      de: 'Im Buch sehen P und Y etwas anders aus.',
-      fr: 'Le livre dessine P et Y un peu différemment.',
+      en: 'The book draws P and Y differently.',
+      de: 'Im Buch sehen P und Y anders aus.',
+      fr: 'Le livre dessine P et Y différemment.',
     },
     source: 'Anglo-Saxon runes as used in The Hobbit',
     verifiedAgainst: 'Unicode character data, GC Wizard',

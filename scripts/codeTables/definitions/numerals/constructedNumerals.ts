@@ -113,7 +113,7 @@ export const CONSTRUCTED_NUMERALS_TABLES: CodeTableDefinition[] = [
       fr: 'Base 20 : 2 puis 7 vaut 2 × 20 + 7 = 47.',
     },
     source: 'Unicode block Kaktovik Numerals',
-    verifiedAgainst: 'GC Wizard',
+    verifiedAgainst: 'GC Wizard, Fairfax HD font',
     preview: ['7', '13', '19'],
     renderGlyph: renderKaktovikNumeral,
     mapping: `
