@@ -9,3 +9,11 @@ export function normalizeLongitude(lonDeg: number): number {
     ? lonDeg
     : normalizeBearing(lonDeg + 180) - 180;
 }
+
+export function convertToRadians(angleDeg: number): number {
+  return (angleDeg * Math.PI) / 180;
+}
+
+export function convertToDegrees(angleRad: number): number {
+  return (angleRad * 180) / Math.PI;
+}
