@@ -3,10 +3,12 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {InfoScreen} from '../screens/InfoScreen';
 import {LegalNoticeScreen} from '../screens/LegalNoticeScreen';
+import {LicensesScreen} from '../screens/LicensesScreen';
 
 export type InfoRoutes = {
   InfoOverview: undefined;
   LegalNotice: undefined;
+  Licenses: undefined;
 };
 
 export type InfoScreenProps<Name extends keyof InfoRoutes> =
@@ -19,6 +21,7 @@ export function InfoNavigator(): ReactElement {
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="InfoOverview" component={InfoScreen} />
       <Stack.Screen name="LegalNotice" component={LegalNoticeScreen} />
+      <Stack.Screen name="Licenses" component={LicensesScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,36 +1,34 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPinPen from 'lucide-react-native/icons/map-pin-pen';
 import Mountain from 'lucide-react-native/icons/mountain';
+import Package from 'lucide-react-native/icons/package';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../components/common/AppText';
-import {Card} from '../components/common/Card';
+import {loadCodeTableCredits} from '../assets/code-tables/loader';
 import {ListCard} from '../components/common/ListCard';
+import {ListRow} from '../components/common/ListRow';
 import {ScrollScreen} from '../components/common/ScrollScreen';
+import {LegalSection} from '../components/info/LegalSection';
 import {LinkRow} from '../components/info/LinkRow';
+import {useLanguage} from '../hooks/useLanguage';
 import type {InfoScreenProps} from '../navigation/InfoNavigator';
-
-const SECTIONS = ['privacy', 'tiles', 'safety', 'maps'] as const;
 
 export function LegalNoticeScreen({
   navigation,
 }: InfoScreenProps<'LegalNotice'>): ReactElement {
   const {t} = useTranslation();
+  const language = useLanguage();
+  const {fonts, scripts} = loadCodeTableCredits();
+
   return (
     <ScrollScreen
       title={t('info.legal.title')}
       subtitle={t('info.legal.subtitle')}
       onBack={navigation.goBack}>
-      {SECTIONS.map(section => (
-        <Card key={section}>
-          <AppText variant="bodyStrong" role="heading">
-            {t(`info.legal.${section}.title`)}
-          </AppText>
-          <AppText color="secondaryText">
-            {t(`info.legal.${section}.text`)}
-          </AppText>
-        </Card>
-      ))}
+      <LegalSection section="privacy" />
+      <LegalSection section="tiles" />
+      <LegalSection section="safety" />
+      <LegalSection section="maps" />
       <ListCard>
         <LinkRow
           icon={Mountain}
@@ -47,7 +45,27 @@ export function LegalNoticeScreen({
           title={t('info.legal.maps.osmFix')}
           url="https://www.openstreetmap.org/fixthemap"
         />
+        <ListRow
+          icon={Package}
+          title={t('info.licenses.title')}
+          onPress={() => navigation.navigate('Licenses')}
+        />
       </ListCard>
+      <LegalSection section="data" />
+      <LegalSection
+        section="scripts"
+        credits={scripts.map(({name, credit}) => ({
+          name: name[language],
+          credit,
+        }))}
+      />
+      <LegalSection
+        section="fonts"
+        credits={fonts.map(({family, license, copyright}) => ({
+          name: `${family} (${license})`,
+          credit: copyright,
+        }))}
+      />
     </ScrollScreen>
   );
 }

@@ -23,6 +23,10 @@ export const info: Translation<typeof source> = {
   privacySummary:
     'Kein Konto, kein Tracking. Nur Kartenkacheln kommen aus dem Internet.',
   version: 'Version {{version}}',
+  licenses: {
+    title: 'Open-Source-Lizenzen',
+    subtitle: 'Bibliotheken und Schriften dieser App',
+  },
   legal: {
     title: 'Rechtliches',
     subtitle: 'Datenschutz, Quellen und Lizenzen',
@@ -40,6 +44,18 @@ export const info: Translation<typeof source> = {
       swisstopoTerms: 'Bedingungen von swisstopo',
       osmCopyright: 'Urheberrecht von OpenStreetMap',
       osmFix: 'Kartenfehler melden',
+    },
+    data: {
+      title: 'Daten',
+      text: 'Höhen beruhen auf dem Geoid EGM96 (NASA und NGA), der Kompass auf dem World Magnetic Model (NOAA und BGS). Die Buchstabenstatistik des Auto-Decoders stammt aus OpenSubtitles 2024 (OPUS, Helsinki-NLP), unter der Lizenz ODC-BY.',
+    },
+    scripts: {
+      title: 'Alphabete und ihre Rechteinhaber',
+      text: 'Diese Alphabete gehören ihren Rechteinhabern, die nicht mit Cachette verbunden sind. Die App enthält keine ihrer Grafiken.',
+    },
+    fonts: {
+      title: 'Schriften',
+      text: 'Die App ist in Figtree und JetBrains Mono gesetzt, beide unter der SIL Open Font License. Einige Codetabellen nutzen Zeichen aus diesen Schriften:',
     },
     safety: {
       title: 'Unterwegs',

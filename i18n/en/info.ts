@@ -19,6 +19,10 @@ export const info = {
   privacySummary:
     'No account, no tracking. Only map tiles are loaded from the internet.',
   version: 'Version {{version}}',
+  licenses: {
+    title: 'Open-source licences',
+    subtitle: 'Libraries and fonts in this app',
+  },
   legal: {
     title: 'Legal notice',
     subtitle: 'Privacy, credits and licences',
@@ -36,6 +40,18 @@ export const info = {
       swisstopoTerms: 'swisstopo terms of use',
       osmCopyright: 'OpenStreetMap copyright',
       osmFix: 'Report a map error',
+    },
+    data: {
+      title: 'Data',
+      text: 'Altitudes use the EGM96 geoid (NASA and NGA), and the compass the World Magnetic Model (NOAA and BGS). The letter statistics of Auto-decode are derived from OpenSubtitles 2024 (OPUS, Helsinki-NLP), under the ODC-BY licence.',
+    },
+    scripts: {
+      title: 'Scripts and their owners',
+      text: 'These scripts belong to their owners, who are not affiliated with Cachette. The app contains none of their artwork.',
+    },
+    fonts: {
+      title: 'Fonts',
+      text: 'The app is set in Figtree and JetBrains Mono, both under the SIL Open Font License. Some code tables use outlines from these fonts:',
     },
     safety: {
       title: 'Outdoors',

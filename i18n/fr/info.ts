@@ -23,6 +23,10 @@ export const info: Translation<typeof source> = {
   privacySummary:
     'Ni compte ni pistage. Seules les tuiles de la carte viennent d’Internet.',
   version: 'Version {{version}}',
+  licenses: {
+    title: 'Licences libres',
+    subtitle: 'Bibliothèques et polices de l’app',
+  },
   legal: {
     title: 'Mentions légales',
     subtitle: 'Confidentialité, crédits et licences',
@@ -40,6 +44,18 @@ export const info: Translation<typeof source> = {
       swisstopoTerms: 'Conditions de swisstopo',
       osmCopyright: 'Droits d’auteur d’OpenStreetMap',
       osmFix: 'Signaler une erreur de carte',
+    },
+    data: {
+      title: 'Données',
+      text: 'Les altitudes reposent sur le géoïde EGM96 (NASA et NGA), la boussole sur le World Magnetic Model (NOAA et BGS). Les statistiques de lettres du décodage automatique proviennent d’OpenSubtitles 2024 (OPUS, Helsinki-NLP), sous licence ODC-BY.',
+    },
+    scripts: {
+      title: 'Écritures et ayants droit',
+      text: 'Ces écritures appartiennent à leurs ayants droit, qui ne sont pas liés à Cachette. L’app ne contient aucun de leurs visuels.',
+    },
+    fonts: {
+      title: 'Polices',
+      text: 'L’app est composée en Figtree et JetBrains Mono, toutes deux sous licence SIL Open Font. Certains alphabets reprennent les tracés de ces polices\u00a0:',
     },
     safety: {
       title: 'Sur le terrain',

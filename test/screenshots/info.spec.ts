@@ -19,6 +19,14 @@ defineScreenshot('info-legal-notice', {
     await pressButton(page, 'Legal notice');
   },
 });
+defineScreenshot('info-licenses', {
+  async prepare(page) {
+    await openInfo(page);
+    await pressButton(page, 'Legal notice');
+    await pressButton(page, 'Open-source licences');
+    await pressButton(page, /^JetBrainsMono/);
+  },
+});
 defineScreenshot('storage-write-failure', {
   options: {storage: 'write-failure'},
   async prepare(page) {
