@@ -47,9 +47,10 @@ export function useCoordinateActions(): CoordinateActions {
       navigation.navigate('Map', {point: {lat, lon}, label});
     },
     openCompass({lat, lon}, label) {
-      dispatch(setTarget({point: {lat, lon}, label}));
+      const target = {point: {lat, lon}, label};
+      dispatch(setTarget(target));
       // `pop` returns to an open compass, so that Map and Go cannot stack up screens.
-      navigation.navigate('Compass', undefined, {pop: true});
+      navigation.navigate('Compass', target, {pop: true});
     },
   };
 }

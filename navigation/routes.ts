@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type {LatLon} from '../domain/coordinates/types';
+import type {Target} from '../redux/slices/targetSlice';
 import type {CodeTablesRoutes} from './CodeTablesNavigator';
 import type {InfoRoutes} from './InfoNavigator';
 import type {CoordinateToolRoutes} from './tools/coordinateToolScreens';
@@ -32,7 +33,7 @@ export type RootRoutes = {
     label?: string;
     markers?: {point: LatLon; label?: string}[];
   };
-  Compass: undefined;
+  Compass: Target;
 };
 
 export type RootNavigation = NativeStackNavigationProp<RootRoutes>;

@@ -1,16 +1,13 @@
-import {useNavigation} from '@react-navigation/native';
 import type {LucideIcon} from 'lucide-react-native';
-import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Satellite from 'lucide-react-native/icons/satellite';
-import type {ReactElement} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useLocationAccessAction} from '../../hooks/useLocationAccessAction';
-import type {RootNavigation} from '../../navigation/routes';
 import {useAppDispatch} from '../../redux/hooks';
 import type {
   LocationStatus,
@@ -36,11 +33,9 @@ export const LOCATION_STATUS_ICONS: Record<
 /** Explains why there is no position and offers the next step. */
 export function LocationStatusCard({
   status,
-}: {
-  status: NoFixStatus;
-}): ReactElement {
+  children,
+}: PropsWithChildren<{status: NoFixStatus}>): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation<RootNavigation>();
   const dispatch = useAppDispatch();
   const accessAction = useLocationAccessAction(status);
   const title = t(`location.status.${status}.title`);
@@ -59,11 +54,7 @@ export function LocationStatusCard({
           onPress={() => dispatch(requestLocationPermission())}
         />
       )}
-      <Button
-        icon={KeyboardIcon}
-        label={t('location.typeCoordinate')}
-        onPress={() => navigation.navigate('Tabs', {screen: 'Convert'})}
-      />
+      {children}
     </EmptyState>
   );
 }
