@@ -10,7 +10,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import {useContext} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Animated, StyleSheet, View} from 'react-native';
 import {RADII} from '../assets/theme';
 import {AppText} from '../components/common/AppText';
 import {Icon} from '../components/common/Icon';
@@ -37,12 +37,14 @@ const MAX_LABEL_FONT_SCALE = 1.1;
 
 export function TabBar({
   state,
+  descriptors,
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const {tabBarStyle} = descriptors[state.routes[state.index].key].options;
 
   function handlePress(route: Route<string>): void {
     // On the selected tab, this event pops its stack to the first screen.
@@ -55,7 +57,7 @@ export function TabBar({
   }
 
   return (
-    <View
+    <Animated.View
       role="tablist"
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
       style={[
@@ -65,6 +67,7 @@ export function TabBar({
           backgroundColor: colors.card,
           borderTopColor: colors.border,
         },
+        tabBarStyle,
       ]}>
       {state.routes.map((route, index) => {
         const {icon, labelKey} = TAB_ITEMS[route.name];
@@ -101,7 +104,7 @@ export function TabBar({
           </Touchable>
         );
       })}
-    </View>
+    </Animated.View>
   );
 }
 

@@ -90,5 +90,5 @@ function Directions({fix, isLive, targetPoint}: DirectionsProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: {alignItems: 'center', gap: 0},
-  distance: {fontSize: 52, lineHeight: 60, fontVariant: ['tabular-nums']},
+  distance: {fontSize: 44, lineHeight: 52, fontVariant: ['tabular-nums']},
 });

@@ -40,7 +40,7 @@ export const info: Translation<typeof source> = {
     },
     maps: {
       title: 'Karten',
-      text: 'Landeskarte und Wanderwege der Schweiz: © swisstopo. Weltkarte: © OpenStreetMap-Mitwirkende, unter der Open Database License.',
+      text: 'Landeskarte und Wanderwege der Schweiz: ©\u00a0swisstopo. Weltkarte: ©\u00a0OpenStreetMap-Mitwirkende, unter der Open Database License.',
       swisstopoTerms: 'Bedingungen von swisstopo',
       osmCopyright: 'Urheberrecht von OpenStreetMap',
       osmFix: 'Kartenfehler melden',

@@ -36,7 +36,7 @@ export const info = {
     },
     maps: {
       title: 'Maps',
-      text: 'Swiss national map and hiking trails: © swisstopo. World map: © OpenStreetMap contributors, under the Open Database License.',
+      text: 'Swiss national map and hiking trails: ©\u00a0swisstopo. World map: ©\u00a0OpenStreetMap contributors, under the Open Database License.',
       swisstopoTerms: 'swisstopo terms of use',
       osmCopyright: 'OpenStreetMap copyright',
       osmFix: 'Report a map error',

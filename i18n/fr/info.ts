@@ -40,7 +40,7 @@ export const info: Translation<typeof source> = {
     },
     maps: {
       title: 'Cartes',
-      text: 'Carte nationale et chemins de randonnée suisses\u00a0: © swisstopo. Carte du monde\u00a0: © les contributeurs d’OpenStreetMap, sous licence Open Database.',
+      text: 'Carte nationale et chemins de randonnée suisses\u00a0: ©\u00a0swisstopo. Carte du monde\u00a0: ©\u00a0les contributeurs d’OpenStreetMap, sous licence Open Database.',
       swisstopoTerms: 'Conditions de swisstopo',
       osmCopyright: 'Droits d’auteur d’OpenStreetMap',
       osmFix: 'Signaler une erreur de carte',

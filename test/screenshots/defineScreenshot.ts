@@ -37,6 +37,7 @@ function applyFontScale(fontScale) {
   const styleElement = document.createElement('style');
   styleElement.textContent = `
     :root {--font-scale: ${fontScale}}
+    svg {--font-scale: 1}
     [data-testid='screen-header'] {--font-scale: 1.3}
     [role='tablist'] {--font-scale: 1.1}`;
   document.head.append(styleElement);
