@@ -19,7 +19,6 @@ export function CurrentPosition(): ReactElement {
   if (!fix) {
     return (
       <LocationStatusCard status={status}>
-        {' '}
         <Button
           icon={KeyboardIcon}
           label={t('location.typeCoordinate')}
