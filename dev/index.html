@@ -114,6 +114,10 @@
   <body>
     <main id="app"></main>
     <aside id="panel"></aside>
+    <script>
+      // dev/startPreview.ts replaces the placeholder.
+      window.tileServerSession = TILE_SERVER_SESSION;
+    </script>
     <script src="/dev/main.bundle?platform=web"></script>
   </body>
 </html>

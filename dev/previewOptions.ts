@@ -1,4 +1,5 @@
 import type {Unsubscribe} from '../services/Unsubscribe';
+import {TILE_BEHAVIORS} from './tileServer/protocol';
 
 /** The simulated device conditions. Each is a URL parameter; its first value is the default. */
 export const PREVIEW_OPTIONS = {
@@ -16,6 +17,11 @@ export const PREVIEW_OPTIONS = {
   network: ['online', 'offline'],
   storage: ['working', 'write-failure', 'read-failure'],
   locale: ['browser', 'en', 'de', 'fr'],
+  swissTiles: TILE_BEHAVIORS,
+  trailsTiles: TILE_BEHAVIORS,
+  osmTiles: TILE_BEHAVIORS,
+  /** `public` requests real tiles from the next time that the map opens. */
+  tileServer: ['fake', 'public'],
 } as const;
 
 export type PreviewOptionName = keyof typeof PREVIEW_OPTIONS;

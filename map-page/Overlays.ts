@@ -1,8 +1,8 @@
 import * as L from 'leaflet';
 
-import type {LatLon} from '../domain/coordinates/types';
+import type {Coordinate, LatLon} from '../domain/coordinates/types';
 import {isInMercatorRange, unwrapLongitude} from '../domain/map/mercator';
-import type {MapMarker, MapScene, OwnPosition} from '../domain/map/messages';
+import type {MapMarker, MapScene} from '../domain/map/messages';
 import {createMarkerIcon, createOwnPositionIcon, createPinIcon} from './icons';
 import {convertToLatLng} from './leafletMap';
 
@@ -77,16 +77,16 @@ export class Overlays {
     }
   }
 
-  private renderOwnPosition(position: OwnPosition | null): void {
+  private renderOwnPosition(position: Coordinate | null): void {
     this.ownPositionGroup.clearLayers();
-    if (!position || !isInMercatorRange(position.point)) {
+    if (!position || !isInMercatorRange(position)) {
       return;
     }
-    this.createMarker(position.point, {icon: createOwnPositionIcon()}).addTo(
+    this.createMarker(position, {icon: createOwnPositionIcon()}).addTo(
       this.ownPositionGroup,
     );
     if (position.accuracyM !== null) {
-      L.circle(this.locatePoint(position.point), {
+      L.circle(this.locatePoint(position), {
         radius: position.accuracyM,
         className: 'accuracy-circle',
         interactive: false,

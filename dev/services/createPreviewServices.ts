@@ -4,6 +4,8 @@ import type {KeyValueStorage} from '../../services/KeyValueStorage';
 import type {Services} from '../../services/Services';
 import {getPreviewOption, subscribeToPreviewOptions} from '../previewOptions';
 import {logSystemRequest} from '../systemRequestLog';
+import {connectTileServer} from './connectTileServer';
+import {IframeMapHost} from './IframeMapHost';
 import {previewFileService} from './previewFileService';
 import {previewLocationSource} from './previewLocationSource';
 
@@ -72,6 +74,7 @@ function getLanguageCodes(): string[] {
 }
 
 export function createPreviewServices(): Services {
+  const getTileConfig = connectTileServer();
   return {
     locationSource: previewLocationSource,
     headingSource,
@@ -117,5 +120,9 @@ export function createPreviewServices(): Services {
     haptics: {triggerTap: () => {}, triggerSuccess: () => {}},
     keepAwake: {acquireWakeLock: () => () => {}},
     fileService: previewFileService,
+    get tileConfig() {
+      return getTileConfig();
+    },
+    MapHost: IframeMapHost,
   };
 }

@@ -1,6 +1,6 @@
 /**
- * The HTTP interface of the fake tile server. A client chooses its own session
- * id, and behaviours and request logs are separate for each session.
+ * The HTTP interface of the fake tile server. Any string is a session id;
+ * behaviours and request logs are separate for each session.
  *
  * - Tile origins: `GET /{sessionId}/{z}/{x}/{y}.png`
  * - Control origin: `POST /{sessionId}/{sourceId}/{behavior}`, and
@@ -26,6 +26,10 @@ export interface TileServerAddress {
    * so a delayed source would otherwise stall the others.
    */
   tileOrigins: Record<TileSourceId, string>;
+}
+
+export interface TileServerSession extends TileServerAddress {
+  sessionId: string;
 }
 
 export interface LoggedTileRequest extends TileAddress {

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {formatTileUrl, TILE_SOURCE_IDS} from '../../domain/map/tileSource';
 import {MAX_BLANK_TILE_BYTE_COUNT} from '../../domain/map/tileState';
 import {startTileServer} from './startTileServer';
@@ -13,10 +14,14 @@ beforeAll(async () => {
 });
 
 beforeEach(() => {
-  client = createTileServerClient(server.address);
+  client = createClient();
 });
 
 afterAll(() => server.close());
+
+function createClient() {
+  return createTileServerClient({...server.address, sessionId: randomUUID()});
+}
 
 function fetchTile(sourceId, tile = TILE) {
   return fetch(formatTileUrl(client.tileConfig.urlTemplates[sourceId], tile));
@@ -59,7 +64,7 @@ describe('fake tile server', () => {
   });
 
   it('keeps the behaviours of sessions apart', async () => {
-    await createTileServerClient(server.address).setBehavior('osm', '503');
+    await createClient().setBehavior('osm', '503');
 
     expect((await fetchTile('osm')).status).toBe(200);
   });

@@ -3,7 +3,7 @@ import type {TileConfig} from '../../services/TileConfig';
 import type {
   LoggedTileRequest,
   TileBehavior,
-  TileServerAddress,
+  TileServerSession,
 } from './protocol';
 
 export interface TileServerClient {
@@ -12,12 +12,11 @@ export interface TileServerClient {
   getRequests(): Promise<LoggedTileRequest[]>;
 }
 
-/** Opens a new session on the fake tile server at `address`. */
 export function createTileServerClient({
   controlOrigin,
   tileOrigins,
-}: TileServerAddress): TileServerClient {
-  const sessionId = crypto.randomUUID();
+  sessionId,
+}: TileServerSession): TileServerClient {
   const sessionUrl = `${controlOrigin}/${sessionId}`;
   const tilePath = `/${sessionId}/{z}/{x}/{y}.png`;
   return {

@@ -81,7 +81,7 @@ describe('selectMapNotice', () => {
       failures: {osm: {...unavailable, isRetryRequested: true}},
     });
 
-    expect(selectMapNotice(status, ONLINE)).toBe('retrying');
+    expect(selectMapNotice(status, ONLINE)).toBe('loading');
   });
 
   it('reports single missing tiles', () => {

@@ -1,10 +1,11 @@
 import {isSwissViewport} from './mapLayer';
 import type {MapStatus} from './messages';
 import type {SourceFailure} from './sourceFailure';
+import type {TileProgress} from './tileState';
 
 export type MapNotice =
   | 'offline'
-  | 'retrying'
+  | 'loading'
   | 'osm-refused'
   | 'osm-rate-limited'
   | 'osm-unavailable'
@@ -12,7 +13,13 @@ export type MapNotice =
   | 'trails-unavailable'
   | 'tiles-missing';
 
-/** Selects the most severe problem that affects the current view. */
+const PROGRESS_NOTICES: Record<TileProgress, MapNotice | null> = {
+  loading: 'loading',
+  incomplete: 'tiles-missing',
+  complete: null,
+};
+
+/** Selects the most severe reason for which the current view lacks tiles. */
 export function selectMapNotice(
   status: MapStatus | null,
   {isOnline, showTrails}: {isOnline: boolean; showTrails: boolean},
@@ -21,23 +28,23 @@ export function selectMapNotice(
     return 'offline';
   }
   if (status === null) {
-    return null;
+    return 'loading';
   }
   const {osm, swiss, trails} = status.failures;
   if (osm && status.layer === 'osm') {
-    return osm.isRetryRequested ? 'retrying' : getOsmNotice(osm);
+    return osm.isRetryRequested ? 'loading' : getOsmNotice(osm);
   }
   if (
     swiss &&
     swiss.reason !== 'no-coverage' &&
     isSwissViewport(status.viewport)
   ) {
-    return swiss.isRetryRequested ? 'retrying' : 'swiss-unavailable';
+    return swiss.isRetryRequested ? 'loading' : 'swiss-unavailable';
   }
   if (trails && showTrails && status.layer === 'swiss') {
-    return trails.isRetryRequested ? 'retrying' : 'trails-unavailable';
+    return trails.isRetryRequested ? 'loading' : 'trails-unavailable';
   }
-  return status.progress === 'incomplete' ? 'tiles-missing' : null;
+  return PROGRESS_NOTICES[status.progress];
 }
 
 function getOsmNotice(failure: SourceFailure): MapNotice {

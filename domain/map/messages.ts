@@ -1,6 +1,6 @@
 /** The protocol between the app and the map page. Each message is sent as JSON. */
 import type {TileConfig} from '../../services/TileConfig';
-import type {LatLon} from '../coordinates/types';
+import type {Coordinate, LatLon} from '../coordinates/types';
 import type {MapLayer, Viewport} from './mapLayer';
 import type {MapResolution} from './mapResolution';
 import type {SourceFailure} from './sourceFailure';
@@ -12,11 +12,6 @@ export interface MapMarker {
   label?: string;
 }
 
-export interface OwnPosition {
-  point: LatLon;
-  accuracyM: number | null;
-}
-
 /** Everything that the page draws. */
 export interface MapScene {
   /** At least one is in Mercator range. The view fits them until the user pans. */
@@ -25,7 +20,7 @@ export interface MapScene {
   selectedIndex: number;
   /** The point that the user added with a long press. */
   secondPoint: MapMarker | null;
-  ownPosition: OwnPosition | null;
+  ownPosition: Coordinate | null;
   resolution: MapResolution;
   showTrails: boolean;
   isOnline: boolean;

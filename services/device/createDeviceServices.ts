@@ -13,6 +13,8 @@ import {createDeviceLocationSource} from './createDeviceLocationSource';
 import {createDeviceNetworkMonitor} from './createDeviceNetworkMonitor';
 import {createDeviceReviewService} from './createDeviceReviewService';
 import {createDeviceShareService} from './createDeviceShareService';
+import {deviceTileConfig} from './deviceTileConfig';
+import {WebViewMapHost} from './WebViewMapHost';
 
 export function createDeviceServices(): Services {
   return {
@@ -30,5 +32,7 @@ export function createDeviceServices(): Services {
     haptics: createDeviceHapticsService(),
     keepAwake: createDeviceKeepAwakeService(),
     fileService: createDeviceFileService(),
+    tileConfig: deviceTileConfig,
+    MapHost: WebViewMapHost,
   };
 }

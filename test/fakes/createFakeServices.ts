@@ -1,4 +1,5 @@
 import {createFakeLocationSource} from './createFakeLocationSource';
+import {createFakeMapHost} from './createFakeMapHost';
 import {createFakeStorage} from './createFakeStorage';
 
 function createEmitter() {
@@ -90,6 +91,15 @@ export function createFakeServices(overrides = {}) {
       shareFile: createAsyncMock(),
       pickTextFile: createAsyncMock({status: 'cancelled'}),
     },
+    tileConfig: {
+      urlTemplates: {
+        swiss: 'https://swiss.invalid/{z}/{x}/{y}',
+        trails: 'https://trails.invalid/{z}/{x}/{y}',
+        osm: 'https://osm.invalid/{z}/{x}/{y}',
+      },
+      referrerPolicy: 'no-referrer',
+    },
+    ...createFakeMapHost(),
     ...overrides,
   };
 }

@@ -6,7 +6,7 @@ import {
   type ReactElement,
 } from 'react';
 
-import type {MapHostProps} from '../services/MapHost';
+import type {MapHostProps} from '../../services/MapHost';
 
 /** The object that react-native-webview provides on the phone. */
 const BRIDGE_SCRIPT =

@@ -1,0 +1,39 @@
+import type {PropsWithChildren, ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {RADII} from '../../assets/theme';
+import {useTheme} from '../../hooks/useTheme';
+import {AppText} from '../common/AppText';
+
+/** A short `label` on an opaque background, after the graphic in `children`. */
+export function MapPill({
+  label,
+  children,
+}: PropsWithChildren<{label: string}>): ReactElement {
+  const {colors} = useTheme();
+  return (
+    <View
+      style={[
+        styles.pill,
+        {backgroundColor: colors.card, borderColor: colors.border},
+      ]}>
+      {children}
+      <AppText variant="label" color="secondaryText">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    maxWidth: '100%',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: 8,
+    borderWidth: 1,
+    borderRadius: RADII.sheet,
+  },
+});

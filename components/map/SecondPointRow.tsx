@@ -1,0 +1,80 @@
+import Copy from 'lucide-react-native/icons/copy';
+import X from 'lucide-react-native/icons/x';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {RADII} from '../../assets/theme';
+import {formatDegreesMinutesAxes} from '../../domain/coordinates/formats/degreesMinutes';
+import type {LatLon} from '../../domain/coordinates/types';
+import {formatBearing, formatDistance} from '../../domain/geodesy/format';
+import {calculateBearing, calculateDistance} from '../../domain/geodesy/sphere';
+import {useCoordinateActions} from '../../hooks/useCoordinateActions';
+import {useSettings} from '../../hooks/useSettings';
+import {useTheme} from '../../hooks/useTheme';
+import {AppText} from '../common/AppText';
+import {IconButton} from '../common/IconButton';
+
+interface SecondPointRowProps {
+  point: LatLon;
+  /** Distance and bearing are measured from here. */
+  pinPoint: LatLon;
+  onRemove: () => void;
+}
+
+export function SecondPointRow({
+  point,
+  pinPoint,
+  onRemove,
+}: SecondPointRowProps): ReactElement {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const {lengthUnit} = useSettings();
+  const {copyCoordinate} = useCoordinateActions();
+  const [latText, lonText] = formatDegreesMinutesAxes(point);
+
+  return (
+    <View style={[styles.row, {backgroundColor: colors.accentBackground}]}>
+      <View accessible style={styles.text}>
+        <AppText variant="label" color="accent">
+          {t('map.secondPoint.title')}
+        </AppText>
+        <View style={styles.axes}>
+          <AppText variant="mono">{latText}</AppText>
+          <AppText variant="mono">{lonText}</AppText>
+        </View>
+        <AppText variant="secondary" color="secondaryText">
+          {t('map.secondPoint.offset', {
+            distance: formatDistance(
+              calculateDistance(pinPoint, point),
+              lengthUnit,
+            ),
+            bearing: formatBearing(calculateBearing(pinPoint, point)),
+          })}
+        </AppText>
+      </View>
+      <IconButton
+        icon={Copy}
+        label={t('map.secondPoint.copy')}
+        onPress={() => copyCoordinate(point)}
+      />
+      <IconButton
+        icon={X}
+        label={t('map.secondPoint.remove')}
+        onPress={onRemove}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: 4,
+    paddingLeft: 12,
+    paddingVertical: 8,
+    borderRadius: RADII.field,
+  },
+  text: {flex: 1},
+  axes: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 8},
+});
