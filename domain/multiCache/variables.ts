@@ -17,5 +17,5 @@ export function isVariableName(text: string): text is VariableName {
 export function sortVariableNames(
   names: readonly VariableName[],
 ): VariableName[] {
-  return VARIABLE_NAMES.filter(name => names.includes(name));
+  return [...new Set(names)].sort();
 }
