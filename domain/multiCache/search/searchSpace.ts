@@ -1,0 +1,121 @@
+import {createFailure, createSuccess} from '../../result';
+import type {Result} from '../../result';
+import {createOperandFromDigits} from '../expression/evaluateExpression';
+import {listMissingVariables} from '../resolveVariables';
+import type {ResolvedVariables} from '../resolveVariables';
+import {findPositionProblem} from '../template/locatePoint';
+import type {ParsedTemplate} from '../template/parseTemplate';
+import type {VariableName} from '../variables';
+import {
+  createAxisTable,
+  createDimensions,
+  listAxisVariables,
+} from './axisTable';
+import type {AxisTable, Dimension} from './axisTable';
+
+export const MAX_UNKNOWN_COUNT = 6;
+export const MAX_UNKNOWN_VALUE = 9999;
+/** Bounds the two axis tables at 12 MB each. */
+export const MAX_COMBINATION_COUNT = 1_000_000;
+
+/** An empty variable and the integers to try for it, both ends included. */
+export interface Unknown {
+  name: VariableName;
+  min: number;
+  max: number;
+}
+
+/** All combinations of values for the empty variables of a template. */
+export interface SearchSpace {
+  template: ParsedTemplate;
+  /** Those of both axes, then of the first axis only, then of the second only. */
+  dimensions: Dimension[];
+  combinationCount: number;
+  /** One per axis of `template`. */
+  tables: AxisTable[];
+}
+
+export interface UnknownsError {
+  code: 'no-position' | 'no-unknown' | 'too-many-unknowns' | 'invalid-variable';
+}
+
+export type SearchSpaceError =
+  {code: 'invalid-range'; name: VariableName} | {code: 'too-many-combinations'};
+
+/** Returns the variables to search for, or why `template` cannot be searched. */
+export function listUnknownNames(
+  template: ParsedTemplate,
+  variables: ResolvedVariables,
+): Result<VariableName[], UnknownsError> {
+  const names = listMissingVariables(template.variableNames, variables);
+  if (findPositionProblem(template)) {
+    return createFailure({code: 'no-position'});
+  }
+  if (names.length === 0) {
+    return createFailure({code: 'no-unknown'});
+  }
+  if (names.some(name => variables.errors[name])) {
+    return createFailure({code: 'invalid-variable'});
+  }
+  return names.length > MAX_UNKNOWN_COUNT
+    ? createFailure({code: 'too-many-unknowns'})
+    : createSuccess(names);
+}
+
+/** `unknowns` has one entry per result of `listUnknownNames`. */
+export function createSearchSpace(
+  template: ParsedTemplate,
+  variables: ResolvedVariables,
+  unknowns: readonly Unknown[],
+): Result<SearchSpace, SearchSpaceError> {
+  const invalidUnknown = unknowns.find(unknown => !hasValidRange(unknown));
+  if (invalidUnknown) {
+    return createFailure({code: 'invalid-range', name: invalidUnknown.name});
+  }
+  const combinationCount = unknowns.reduce(
+    (count, {min, max}) => count * (max - min + 1),
+    1,
+  );
+  if (combinationCount > MAX_COMBINATION_COUNT) {
+    return createFailure({code: 'too-many-combinations'});
+  }
+  const axisNames = template.axes.map(axis =>
+    listAxisVariables(axis, variables),
+  );
+  const dimensions = createDimensions(
+    sortByAxis(unknowns, axisNames).map(({name, min, max}) => ({
+      name,
+      operands: Array.from({length: max - min + 1}, (_, offset) =>
+        createOperandFromDigits(String(min + offset)),
+      ),
+    })),
+  );
+  const tables = template.axes.map(axis =>
+    createAxisTable(axis, variables, dimensions),
+  );
+  return createSuccess({template, dimensions, combinationCount, tables});
+}
+
+function sortByAxis(
+  unknowns: readonly Unknown[],
+  [firstNames, secondNames]: VariableName[][],
+): Unknown[] {
+  const firstAxisUnknowns = unknowns.filter(({name}) =>
+    firstNames.includes(name),
+  );
+  return [
+    ...firstAxisUnknowns.filter(({name}) => secondNames.includes(name)),
+    ...firstAxisUnknowns.filter(({name}) => !secondNames.includes(name)),
+    ...unknowns.filter(({name}) => !firstNames.includes(name)),
+  ];
+}
+
+function hasValidRange({min, max}: Unknown): boolean {
+  return (
+    Number.isInteger(min) &&
+    Number.isInteger(max) &&
+    min >= 0 &&
+    min <= max &&
+    max <= MAX_UNKNOWN_VALUE
+  );
+}
