@@ -13,4 +13,6 @@ export const MAX_STAGE_COUNT = 30;
  * Limit of all projects together, as UTF-8 JSON. They share one storage
  * value, and Android cannot read a value above about 2 MB.
  */
-export const MAX_PROJECTS_BYTE_COUNT = 1_800_000;
+export const MAX_PROJECTS_BYTE_COUNT = 1_900_000;
+/** The part of that limit which new projects leave free for edits. */
+export const EDIT_RESERVE_BYTE_COUNT = 50_000;

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {ACCENT_MODES} from '../ciphers/letterValues';
 import {LENGTH_UNITS} from '../geodesy/units';
 import {
   MAX_EXPRESSION_LENGTH,
@@ -35,6 +36,7 @@ const pickedReadingSchema = z.string();
 const wordSourceSchema = z.object({
   text: z.string().max(MAX_WORD_SOURCE_LENGTH),
   method: z.enum(WORD_METHODS),
+  accentMode: z.enum(ACCENT_MODES).optional(),
 });
 
 /** A stage keeps the fields of both kinds, so that switching loses no text. */
