@@ -2,6 +2,7 @@ import {combineSlices} from '@reduxjs/toolkit';
 import {coordinateBufferSlice} from './slices/coordinateBufferSlice';
 import {favouritesSlice} from './slices/favouritesSlice';
 import {locationSlice} from './slices/locationSlice';
+import {projectsSlice} from './slices/projectsSlice';
 import {settingsSlice} from './slices/settingsSlice';
 import {storageStatusSlice} from './slices/storageStatusSlice';
 import {targetSlice} from './slices/targetSlice';
@@ -12,6 +13,7 @@ export const rootReducer = combineSlices(
   coordinateBufferSlice,
   favouritesSlice,
   locationSlice,
+  projectsSlice,
   settingsSlice,
   storageStatusSlice,
   targetSlice,
