@@ -3,6 +3,8 @@ import {foldAccents} from '../text/foldAccents';
 import {normalizeTypedText} from '../text/normalizeTypedText';
 import type {CodeWords} from './codeGroups';
 
+export const WORD_GAP = ' / ';
+
 export interface GroupCode {
   groupsByCharacter: ReadonlyMap<string, string>;
   charactersByGroup: ReadonlyMap<string, string>;
@@ -31,7 +33,7 @@ export function createGroupCode(
 export function encodeGroups(
   text: string,
   code: GroupCode,
-  wordSeparator = ' / ',
+  wordSeparator = WORD_GAP,
 ): Transcription {
   const unknownTokens: string[] = [];
   const encodeWord = (word: string): string => {

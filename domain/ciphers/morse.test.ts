@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {createWordsArbitrary} from '../../test/arbitraries/words';
-import {decodeMorse, encodeMorse} from './morse';
+import {applyMorseKey, decodeMorse, encodeMorse} from './morse';
 import {MORSE_ALPHABET} from './morseAlphabet';
 
 describe('encodeMorse', () => {
@@ -51,5 +51,20 @@ describe('decodeMorse', () => {
         expect(decodeMorse(encodeMorse(text).text).text).toBe(text);
       }),
     );
+  });
+});
+
+describe('applyMorseKey', () => {
+  it.each([
+    ['.', 'dash', '.-'],
+    ['.-', 'letterGap', '.- '],
+    ['.- ', 'letterGap', '.- '],
+    ['.- ', 'wordGap', '.- / '],
+    ['.- / ', 'wordGap', '.- / '],
+    ['', 'wordGap', ''],
+    ['.-', 'backspace', '.'],
+    ['.- / ', 'backspace', '.-'],
+  ])('turns %j and the key %s into %j', (morse, key, expected) => {
+    expect(applyMorseKey(morse, key)).toBe(expected);
   });
 });

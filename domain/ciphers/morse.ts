@@ -3,6 +3,7 @@ import {
   createGroupCode,
   decodeGroups,
   encodeGroups,
+  WORD_GAP,
   type Transcription,
 } from './groupCode';
 import {MORSE_ALPHABET} from './morseAlphabet';
@@ -27,4 +28,25 @@ export function decodeMorse(morse: string): Transcription {
     .replace(/[·•∙⋅●]/g, '.')
     .replace(/_/g, '-');
   return decodeGroups(splitCodeWords(dotsAndDashes, GAP_PATTERN), MORSE_CODE);
+}
+
+export type MorseKey = 'dot' | 'dash' | 'letterGap' | 'wordGap' | 'backspace';
+
+/** Returns `morse` after a press of `key`. A gap is never doubled and is deleted as a whole. */
+export function applyMorseKey(morse: string, key: MorseKey): string {
+  const endsWithWordGap = morse.endsWith(WORD_GAP);
+  switch (key) {
+    case 'dot':
+      return `${morse}.`;
+    case 'dash':
+      return `${morse}-`;
+    case 'letterGap':
+      return morse === '' ? '' : `${morse.trimEnd()} `;
+    case 'wordGap':
+      return morse === '' || endsWithWordGap
+        ? morse
+        : morse.trimEnd() + WORD_GAP;
+    case 'backspace':
+      return morse.slice(0, endsWithWordGap ? -WORD_GAP.length : -1);
+  }
 }

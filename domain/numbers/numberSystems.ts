@@ -7,7 +7,7 @@ export const NUMBER_BASES: readonly number[] = Array.from(
   {length: MAX_BASE - MIN_BASE + 1},
   (_, index) => MIN_BASE + index,
 );
-export const MAX_DIGIT_COUNT = 64;
+const MAX_DIGIT_COUNT = 64;
 
 export type NumberSystemError =
   | {code: 'empty-input'}

@@ -1,0 +1,42 @@
+import {memo} from 'react';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../common/AppText';
+import {Card} from '../common/Card';
+import {SectionTitle} from '../common/SectionTitle';
+
+interface SymbolTableProps {
+  title: string;
+  entries: readonly (readonly [symbol: string, meaning: string | number])[];
+  /** Fewer columns are shown if the text needs the room. */
+  columnCount: number;
+}
+
+/** A titled grid of symbols, each above its meaning. */
+export const SymbolTable = memo(function MemoizedSymbolTable({
+  title,
+  entries,
+  columnCount,
+}: SymbolTableProps): ReactElement {
+  const minWidth = `${Math.floor(1000 / columnCount) / 10}%` as const;
+  return (
+    <>
+      <SectionTitle>{title}</SectionTitle>
+      <Card style={styles.grid}>
+        {entries.map(([symbol, meaning], index) => (
+          <View key={index} accessible style={[styles.cell, {minWidth}]}>
+            <AppText variant="monoMedium">{symbol}</AppText>
+            <AppText variant="monoSmall" color="secondaryText">
+              {meaning}
+            </AppText>
+          </View>
+        ))}
+      </Card>
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 0},
+  cell: {alignItems: 'center', paddingHorizontal: 2},
+});

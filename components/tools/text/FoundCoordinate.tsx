@@ -1,0 +1,32 @@
+import MapIcon from 'lucide-react-native/icons/map';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {formatDegreesMinutes} from '../../../domain/coordinates/formats/degreesMinutes';
+import type {LatLon} from '../../../domain/coordinates/types';
+import {useCoordinateActions} from '../../../hooks/useCoordinateActions';
+import {Button} from '../../common/Button';
+import {Divider} from '../../common/Divider';
+import {ValueRow} from '../../common/ValueRow';
+
+/** Shows how the coordinate in a decoded text was read, and offers it on the map. */
+export function FoundCoordinate({point}: {point: LatLon}): ReactElement {
+  const {t} = useTranslation();
+  const {copyCoordinate, openMap} = useCoordinateActions();
+  return (
+    <View>
+      <Divider />
+      <ValueRow
+        label={t('tools.shared.coordinate')}
+        value={formatDegreesMinutes(point)}
+        onCopy={() => copyCoordinate(point)}
+      />
+      <Button
+        variant="primary"
+        icon={MapIcon}
+        label={t('common.map')}
+        onPress={() => openMap(point)}
+      />
+    </View>
+  );
+}
