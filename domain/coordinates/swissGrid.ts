@@ -16,8 +16,10 @@ export interface SwissGridError {
   code: 'outside-swiss-grid';
 }
 
-const EASTING_LIMITS = {min: 2_480_000, max: 2_840_000};
-const NORTHING_LIMITS = {min: 1_070_000, max: 1_300_000};
+const LIMITS = {
+  easting: {min: 2_480_000, max: 2_840_000},
+  northing: {min: 1_070_000, max: 1_300_000},
+};
 const ARC_SECONDS_PER_DEGREE = 3600;
 
 /** Converts `point` to LV95. */
@@ -53,12 +55,17 @@ export function convertFromSwissGrid(
   );
 }
 
+export function isWithinSwissLimits(
+  metres: number,
+  axis: keyof GridPoint,
+): boolean {
+  return metres >= LIMITS[axis].min && metres <= LIMITS[axis].max;
+}
+
 function isWithinLimits({easting, northing}: GridPoint): boolean {
   return (
-    easting >= EASTING_LIMITS.min &&
-    easting <= EASTING_LIMITS.max &&
-    northing >= NORTHING_LIMITS.min &&
-    northing <= NORTHING_LIMITS.max
+    isWithinSwissLimits(easting, 'easting') &&
+    isWithinSwissLimits(northing, 'northing')
   );
 }
 

@@ -23,6 +23,24 @@ export function formatDistance(distanceM: number, unit: LengthUnit): string {
   return `${digits} ${largeUnit.symbol}`;
 }
 
+/** Formats `distanceM` in metres or feet with one decimal, however long it is. */
+export function formatPreciseDistance(
+  distanceM: number,
+  unit: LengthUnit,
+): string {
+  return `${convertFromMetres(distanceM, unit).toFixed(1)} ${unit}`;
+}
+
+/** Formats `distanceM` in kilometres or miles; null if it is less than one. */
+export function formatLongDistance(
+  distanceM: number,
+  unit: LengthUnit,
+): string | null {
+  const {symbol, size} = LARGE_UNITS[unit];
+  const length = convertFromMetres(distanceM, unit) / size;
+  return length < 1 ? null : `${length.toFixed(3)} ${symbol}`;
+}
+
 /** Formats `bearingDeg` with one decimal, from `0.0°` to `359.9°`. */
 export function formatBearing(bearingDeg: number): string {
   const roundedDeg = Math.round(bearingDeg * 10) / 10;

@@ -10,7 +10,7 @@ import type {ScannedNumber} from './scanNumbers';
 /** "46.5,120", "46 9", "46 120.5" and "46 51 7 38". In "47 22.327" the 22.327 are minutes. */
 const PLAIN_PAIRS = [
   /^([+-]?\d{1,2}\.\d{1,2}),(\d{3})$/,
-  /^([+-]?\d{1,2}) (\d{1,3}|(?:[6-9]|1\d)\d[.,]\d+)$/,
+  /^([+-]?\d{1,2}) (\d{1,3}|1\d\d[.,]\d+)$/,
   /^([+-]?\d{1,2} \d{1,2}) (\d{1,3} \d{1,2}(?:[.,]\d+)?)$/,
 ];
 const MIN_DECIMAL_DEGREE_DIGIT_COUNT = 4;

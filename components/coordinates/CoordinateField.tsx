@@ -1,0 +1,97 @@
+import {useState} from 'react';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import {formatExactCoordinate} from '../../domain/coordinates/formatExactCoordinate';
+import {formatDegreesMinutes} from '../../domain/coordinates/formats/degreesMinutes';
+import {
+  MAX_COORDINATE_TEXT_LENGTH,
+  parseCoordinate,
+} from '../../domain/coordinates/parseCoordinate';
+import {CURRENT_LOCATION} from '../../hooks/useCoordinateInput';
+import type {CoordinateInput} from '../../hooks/useCoordinateInput';
+import {TextField} from '../common/TextField';
+import {LocationNotice} from '../location/LocationNotice';
+import {CandidateChoice} from './CandidateChoice';
+import {CoordinateSourceButtons} from './CoordinateSourceButtons';
+import {EXAMPLE_POINT} from './examplePoint';
+import {getCoordinateErrorMessage} from './getCoordinateErrorMessage';
+
+interface CoordinateFieldProps {
+  label: string;
+  /** The result of `useCoordinateInput` for the field's value. */
+  input: CoordinateInput;
+  onChange: (value: string) => void;
+}
+
+/** A field for a whole coordinate in any format. Its parts are children of a `Card`. */
+export function CoordinateField({
+  label,
+  input,
+  onChange,
+}: CoordinateFieldProps): ReactElement {
+  const {t} = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
+  const {value, point, error, locationStatus} = input;
+  const pointText = point ? formatDegreesMinutes(point) : '';
+
+  function getText(): string {
+    if (!locationStatus) {
+      return value;
+    }
+    // New fixes must not change the text under the cursor.
+    return isFocused ? '' : pointText;
+  }
+
+  function getHint(): string | undefined {
+    if (!point || value === pointText) {
+      return undefined;
+    }
+    return locationStatus
+      ? t('coordinates.followsLocation')
+      : t('coordinates.readAs', {coordinate: pointText});
+  }
+
+  function pasteText(text: string): void {
+    const pastedPoint = parseCoordinate(text);
+    onChange(pastedPoint.ok ? formatExactCoordinate(pastedPoint.value) : text);
+  }
+
+  function followLocation(): void {
+    Keyboard.dismiss();
+    onChange(CURRENT_LOCATION);
+  }
+
+  return (
+    <>
+      <TextField
+        kind="numericText"
+        label={label}
+        value={getText()}
+        placeholder={
+          locationStatus
+            ? t('coordinates.myLocation')
+            : formatDegreesMinutes(EXAMPLE_POINT)
+        }
+        maxLength={MAX_COORDINATE_TEXT_LENGTH}
+        error={error && getCoordinateErrorMessage(t, error)}
+        hint={getHint()}
+        onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+      />
+      {error && (
+        <CandidateChoice
+          error={error}
+          onChoose={candidate => onChange(formatExactCoordinate(candidate))}
+        />
+      )}
+      {locationStatus && <LocationNotice status={locationStatus} />}
+      <CoordinateSourceButtons
+        fieldLabel={label}
+        onPaste={pasteText}
+        onUseLocation={followLocation}
+      />
+    </>
+  );
+}
