@@ -1,1 +1,33 @@
-export const symbolSearch = {} as const;
+export const symbolSearch = {
+  title: 'Draw a symbol',
+  subtitle: 'Find out which code it is',
+  pad: 'Drawing area',
+  firstPlaceholder: 'Draw one symbol here',
+  nextPlaceholder: 'Draw another symbol of the same code',
+  symbols: 'Your symbols',
+  emptySymbol: 'Symbol {{position}}, empty',
+  drawnSymbol_one: 'Symbol {{position}}, {{count}} stroke',
+  drawnSymbol_other: 'Symbol {{position}}, {{count}} strokes',
+  undo: 'Undo',
+  clear: 'Clear this symbol',
+  next: 'Next symbol',
+  restart: 'Clear all symbols',
+  tips: {
+    linesTitle: 'Simple lines are enough',
+    linesMessage: 'Keep the symbol upright. Tap for a dot.',
+    symbolsTitle: 'Draw up to three symbols',
+    symbolsMessage: 'Each one narrows the search.',
+  },
+  rankingQuality: {
+    close: 'Best matches',
+    ambiguous: 'Many tables fit. Try another symbol.',
+    weak: 'No close match. These come nearest.',
+  },
+  match: '{{name}}, looks like {{readings}}',
+  bestMatch: 'Best match: {{name}}',
+  colorCodes: {
+    title: 'Is it a code of colours?',
+    colors: 'Browse colour codes',
+    flags: 'Browse flags and signals',
+  },
+} as const;
