@@ -1,4 +1,66 @@
 import type {codeTables as source} from '../en/codeTables';
 import type {Translation} from '../types';
 
-export const codeTables: Translation<typeof source> = {};
+export const codeTables: Translation<typeof source> = {
+  categories: {
+    all: 'Alle',
+    ciphers: 'Geheimschriften',
+    signals: 'Signale',
+    ancient: 'Runen & Antike',
+    numerals: 'Zahlen',
+    fiction: 'Fantasy & Sci-Fi',
+    tactile: 'Tast- & Handalphabete',
+    colors: 'Farben',
+    machine: 'Maschinencodes',
+    scripts: 'Schriften der Welt',
+    symbols: 'Symbole',
+  },
+  symbolCount: '{{symbolCount}} Symbole',
+  addFavourite: '{{name}} zu den Favoriten hinzufügen',
+  removeFavourite: '{{name}} aus den Favoriten entfernen',
+  favouriteAdded: 'Oben in der Liste angeheftet',
+  list: {
+    subtitle: '{{tableCount}} Symbolalphabete, alle offline',
+    search: 'Suchen',
+    category: 'Kategorie',
+    favourites: 'Favoriten',
+    allTables: 'Alle Tabellen',
+    otherTables: 'Weitere Tabellen',
+    matchCount_one: '{{count}} Tabelle',
+    matchCount_other: '{{count}} Tabellen',
+    emptyTitle: 'Keine Tabelle gefunden',
+    emptyMessage: 'Prüfe die Schreibweise oder versuche ein Wort wie „Runen“.',
+    emptyCategoryMessage: 'In anderen Kategorien gibt es Treffer.',
+    showAll: 'Alle Tabellen zeigen',
+    searchAllCategories: 'In allen Kategorien suchen',
+  },
+  mode: {label: 'Modus', decode: 'Dekodieren', encode: 'Kodieren'},
+  rightToLeft: 'Lies von rechts nach links.',
+  credit: 'Quelle: {{credit}}',
+  symbolLabel: 'Symbol für {{text}}',
+  numberSign: 'Zahlzeichen',
+  letterSign: 'Buchstabenzeichen',
+  decode: {
+    placeholder: 'Tippe die Symbole der Reihe nach an.',
+    readingSeparator: ' oder ',
+    useReading: 'Letztes Symbol als {{reading}} lesen',
+    keyMode: 'Symbole lesen als',
+    letters: 'Buchstaben',
+    digits: 'Ziffern',
+    space: 'Leerzeichen',
+    backspace: 'Letztes Symbol löschen',
+    undoClear: 'Rückgängig',
+    limitReached:
+      'Erlaubt sind {{maxLength}} Symbole. Kopiere den Text und leere ihn, um weiterzumachen.',
+  },
+  encode: {
+    inputLabel: 'Dein Text',
+    example: 'z. B. {{example}}',
+    outputLabel: 'In Symbolen',
+    placeholder: 'Die Symbole erscheinen hier, während du tippst.',
+    passThroughLabel: '{{text}}, nicht in dieser Tabelle',
+    passThroughHint: 'Graue Zeichen gibt es in dieser Tabelle nicht.',
+    numeralHint:
+      'Grauer Text hat kein eigenes Symbol. Gib den Wert jedes Symbols einzeln ein, getrennt durch Leerzeichen.',
+  },
+};

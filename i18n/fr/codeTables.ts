@@ -1,4 +1,68 @@
 import type {codeTables as source} from '../en/codeTables';
 import type {Translation} from '../types';
 
-export const codeTables: Translation<typeof source> = {};
+export const codeTables: Translation<typeof source> = {
+  categories: {
+    all: 'Toutes',
+    ciphers: 'Codes secrets',
+    signals: 'Signaux',
+    ancient: 'Runes et Antiquité',
+    numerals: 'Numérations',
+    fiction: 'Fiction',
+    tactile: 'Toucher et gestes',
+    colors: 'Couleurs',
+    machine: 'Codes machine',
+    scripts: 'Écritures du monde',
+    symbols: 'Symboles',
+  },
+  symbolCount: '{{symbolCount}} symboles',
+  addFavourite: 'Ajouter {{name}} aux favoris',
+  removeFavourite: 'Retirer {{name}} des favoris',
+  favouriteAdded: 'Épinglée en haut de la liste',
+  list: {
+    subtitle: '{{tableCount}} alphabets, tous hors ligne',
+    search: 'Rechercher',
+    category: 'Catégorie',
+    favourites: 'Favoris',
+    allTables: 'Toutes les tables',
+    otherTables: 'Autres tables',
+    matchCount_one: '{{count}} table',
+    matchCount_many: '{{count}} de tables',
+    matchCount_other: '{{count}} tables',
+    emptyTitle: 'Aucune table trouvée',
+    emptyMessage:
+      'Vérifiez l’orthographe ou essayez un mot comme «\u00a0runes\u00a0».',
+    emptyCategoryMessage: 'D’autres catégories contiennent des résultats.',
+    showAll: 'Afficher toutes les tables',
+    searchAllCategories: 'Chercher partout',
+  },
+  mode: {label: 'Mode', decode: 'Décoder', encode: 'Encoder'},
+  rightToLeft: 'Se lit de droite à gauche.',
+  credit: 'Crédit\u00a0: {{credit}}',
+  symbolLabel: 'Symbole pour {{text}}',
+  numberSign: 'Signe numérique',
+  letterSign: 'Signe alphabétique',
+  decode: {
+    placeholder: 'Touchez les symboles dans l’ordre de lecture.',
+    readingSeparator: ' ou ',
+    useReading: 'Lire le dernier symbole comme {{reading}}',
+    keyMode: 'Lire les symboles comme',
+    letters: 'Lettres',
+    digits: 'Chiffres',
+    space: 'Espace',
+    backspace: 'Effacer le dernier symbole',
+    undoClear: 'Rétablir',
+    limitReached:
+      'La limite est de {{maxLength}} symboles. Copiez le texte, puis effacez-le pour continuer.',
+  },
+  encode: {
+    inputLabel: 'Votre texte',
+    example: 'p. ex. {{example}}',
+    outputLabel: 'En symboles',
+    placeholder: 'Les symboles s’affichent ici au fil de la saisie.',
+    passThroughLabel: '{{text}}, absent de cette table',
+    passThroughHint: 'Les caractères en gris ne figurent pas dans cette table.',
+    numeralHint:
+      'Le texte en gris n’a pas de symbole propre. Saisissez la valeur de chaque symbole, en les séparant par des espaces.',
+  },
+};
