@@ -2,18 +2,17 @@ import Languages from 'lucide-react-native/icons/languages';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LENGTH_UNITS} from '../../domain/geodesy/units';
-import {MAP_RESOLUTIONS} from '../../domain/map/mapResolution';
 import {useSettings} from '../../hooks/useSettings';
 import {useAppDispatch} from '../../redux/hooks';
 import {updateSettings} from '../../redux/slices/settingsSlice';
 import type {Settings} from '../../redux/slices/settingsSlice';
-import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {ListCard} from '../common/ListCard';
 import {ListRow} from '../common/ListRow';
 import type {Option} from '../common/Option';
 import {OptionPicker} from '../common/OptionPicker';
 import {SegmentedControl} from '../common/SegmentedControl';
+import {ResolutionControl} from '../map/ResolutionControl';
 
 export function SettingsCards(): ReactElement {
   const {t} = useTranslation();
@@ -40,19 +39,7 @@ export function SettingsCards(): ReactElement {
           value={settings.lengthUnit}
           onChange={lengthUnit => dispatch(updateSettings({lengthUnit}))}
         />
-        <SegmentedControl
-          isLabelVisible
-          label={t('info.mapResolution.label')}
-          options={MAP_RESOLUTIONS.map(value => ({
-            value,
-            label: t(`info.mapResolution.${value}`),
-          }))}
-          value={settings.mapResolution}
-          onChange={mapResolution => dispatch(updateSettings({mapResolution}))}
-        />
-        <AppText variant="secondary" color="secondaryText">
-          {t('info.mapResolution.hint')}
-        </AppText>
+        <ResolutionControl />
       </Card>
       <ListCard>
         <OptionPicker

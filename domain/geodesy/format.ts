@@ -3,7 +3,7 @@ import {convertFromMetres} from './units';
 import type {LengthUnit} from './units';
 
 /** The unit for long distances; `size` counts metres or feet. */
-const LARGE_UNITS: Record<LengthUnit, {symbol: string; size: number}> = {
+export const LARGE_UNITS: Record<LengthUnit, {symbol: string; size: number}> = {
   m: {symbol: 'km', size: 1000},
   ft: {symbol: 'mi', size: 5280},
 };
