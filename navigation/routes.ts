@@ -8,6 +8,7 @@ import type {Target} from '../redux/slices/targetSlice';
 import type {CodeTablesRoutes} from './CodeTablesNavigator';
 import type {InfoRoutes} from './InfoNavigator';
 import type {CoordinateToolRoutes} from './tools/coordinateToolScreens';
+import type {ListingRoutes} from './tools/listingScreens';
 import type {MultiCacheRoutes} from './tools/multiCacheScreens';
 import type {PuzzleToolRoutes} from './tools/puzzleToolScreens';
 
@@ -15,7 +16,8 @@ export type ToolRouteName = keyof (CoordinateToolRoutes & PuzzleToolRoutes);
 
 export type ToolsRoutes = {ToolList: undefined} & CoordinateToolRoutes &
   PuzzleToolRoutes &
-  MultiCacheRoutes;
+  MultiCacheRoutes &
+  ListingRoutes;
 
 export type TabRoutes = {
   Location: undefined;
