@@ -26,6 +26,7 @@ export interface LocusInput {
   draft: LocusDraft;
   updateDraft: (changes: Partial<LocusDraft>) => void;
   clearDraft: () => void;
+  isEmpty: boolean;
   origin: CoordinateInput;
   lengthUnit: LengthUnit;
   /** The bearing or the radius, according to the kind of the locus. */
@@ -67,6 +68,7 @@ export function useLocusInput(
     draft,
     updateDraft,
     clearDraft: () => updateDraft(draftSchema.parse({angleUnit})),
+    isEmpty: !draft.origin && !draft.bearing && !draft.radius,
     origin,
     lengthUnit,
     measurement,

@@ -1,4 +1,3 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Eraser from 'lucide-react-native/icons/eraser';
 import {useMemo} from 'react';
 import type {ReactElement} from 'react';
@@ -6,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {HeaderButton} from '../components/common/HeaderButton';
 import {ScrollScreen} from '../components/common/ScrollScreen';
 import {ConversionResults} from '../components/convert/ConversionResults';
+import {ConvertHintCard} from '../components/convert/ConvertHintCard';
 import {CoordinateFormCard} from '../components/convert/CoordinateFormCard';
-import {HintCard} from '../components/coordinates/HintCard';
 import {coordinateFormSchema} from '../domain/coordinates/form/coordinateForm';
 import type {CoordinateForm} from '../domain/coordinates/form/coordinateForm';
 import {createEmptyForm, fillForm} from '../domain/coordinates/form/editForm';
@@ -59,7 +58,7 @@ export function ConvertScreen(): ReactElement {
       {point ? (
         <ConversionResults point={point} inputFormatId={form.formatId} />
       ) : (
-        <HintCard icon={ArrowLeftRight} message={t('convert.hint')} />
+        <ConvertHintCard />
       )}
     </ScrollScreen>
   );

@@ -13,7 +13,7 @@ interface WherigoCodeFieldProps {
   ref: Ref<TextInput>;
 }
 
-const EXAMPLE_CODES = ['253187', '489402', '768210'];
+export const EXAMPLE_CODES = ['253187', '489402', '768210'];
 /** Leaves room to paste all three codes with the text around them. */
 const MAX_TEXT_LENGTH = 1000;
 

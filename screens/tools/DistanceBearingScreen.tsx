@@ -1,11 +1,10 @@
-import Ruler from 'lucide-react-native/icons/ruler';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {Card} from '../../components/common/Card';
 import {CoordinateField} from '../../components/coordinates/CoordinateField';
-import {HintCard} from '../../components/coordinates/HintCard';
 import {PathResult} from '../../components/coordinateTools/PathResult';
+import {ExampleCard} from '../../components/tools/ExampleCard';
 import {ToolScreen} from '../../components/tools/ToolScreen';
 import {SPHERE} from '../../domain/geodesy/earthModels';
 import {formatPath} from '../../domain/geodesy/formatPath';
@@ -17,6 +16,11 @@ const draftSchema = z.object({
   start: z.string().catch(''),
   end: z.string().catch(''),
 });
+
+const EXAMPLE = {
+  start: "N 47° 22.327' E 008° 32.561'",
+  end: "N 47° 22.742' E 008° 33.608'",
+};
 
 export function DistanceBearingScreen(): ReactElement {
   const {t} = useTranslation();
@@ -46,12 +50,13 @@ export function DistanceBearingScreen(): ReactElement {
           onChange={value => updateDraft({end: value})}
         />
       </Card>
-      {start.point && end.point ? (
+      {start.point && end.point && (
         <PathResult start={start.point} end={end.point} />
-      ) : (
-        <HintCard
-          icon={Ruler}
-          message={t('coordinateTools.distanceBearing.hint')}
+      )}
+      {!draft.start && !draft.end && (
+        <ExampleCard
+          help={t('coordinateTools.distanceBearing.hint')}
+          onTryExample={() => updateDraft(EXAMPLE)}
         />
       )}
     </ToolScreen>

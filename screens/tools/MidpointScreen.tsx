@@ -1,13 +1,12 @@
-import GitCommitHorizontal from 'lucide-react-native/icons/git-commit-horizontal';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {Card} from '../../components/common/Card';
 import {ErrorText} from '../../components/common/ErrorText';
 import {CoordinateField} from '../../components/coordinates/CoordinateField';
-import {HintCard} from '../../components/coordinates/HintCard';
 import {ConstructionSketch} from '../../components/coordinateTools/ConstructionSketch';
 import {PointResult} from '../../components/coordinateTools/PointResult';
+import {ExampleCard} from '../../components/tools/ExampleCard';
 import {ToolScreen} from '../../components/tools/ToolScreen';
 import {formatDegreesMinutes} from '../../domain/coordinates/formats/degreesMinutes';
 import type {LatLon} from '../../domain/coordinates/types';
@@ -23,6 +22,11 @@ const draftSchema = z.object({
   pointA: z.string().catch(''),
   pointB: z.string().catch(''),
 });
+
+const EXAMPLE = {
+  pointA: "N 47° 22.327' E 008° 32.561'",
+  pointB: "N 47° 22.742' E 008° 33.608'",
+};
 
 export function MidpointScreen(): ReactElement {
   const {t} = useTranslation();
@@ -55,10 +59,10 @@ export function MidpointScreen(): ReactElement {
           />
         )}
       </Card>
-      {!origins && (
-        <HintCard
-          icon={GitCommitHorizontal}
-          message={t('coordinateTools.midpoint.hint')}
+      {!draft.pointA && !draft.pointB && (
+        <ExampleCard
+          help={t('coordinateTools.midpoint.hint')}
+          onTryExample={() => updateDraft(EXAMPLE)}
         />
       )}
       {origins && midpoint?.ok && (

@@ -1,13 +1,12 @@
-import MoveUpRight from 'lucide-react-native/icons/move-up-right';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {Card} from '../../components/common/Card';
 import {CoordinateField} from '../../components/coordinates/CoordinateField';
-import {HintCard} from '../../components/coordinates/HintCard';
 import {BearingDial} from '../../components/coordinateTools/BearingDial';
 import {MeasurementField} from '../../components/coordinateTools/MeasurementField';
 import {PointResult} from '../../components/coordinateTools/PointResult';
+import {ExampleCard} from '../../components/tools/ExampleCard';
 import {ToolScreen} from '../../components/tools/ToolScreen';
 import {formatDegreesMinutes} from '../../domain/coordinates/formats/degreesMinutes';
 import type {LatLon} from '../../domain/coordinates/types';
@@ -33,6 +32,12 @@ const draftSchema = z.object({
   /** Empty follows the setting; a typed distance keeps the unit it was typed in. */
   lengthUnit: z.enum(['', ...LENGTH_UNITS]).catch(''),
 });
+
+const EXAMPLE = {
+  start: "N 47° 22.327' E 008° 32.561'",
+  bearing: '72',
+  distance: '250',
+};
 
 export function ProjectionScreen(): ReactElement {
   const {t} = useTranslation();
@@ -87,17 +92,23 @@ export function ProjectionScreen(): ReactElement {
           }
         />
       </Card>
-      {point && bearing.ok ? (
+      {point && bearing.ok && (
         <PointResult
           point={point}
           name={t('coordinateTools.projection.title')}
           ellipsoidPoint={projectPoint(WGS84_ELLIPSOID)}
           accessory={<BearingDial bearingDeg={bearing.value} />}
         />
-      ) : (
-        <HintCard
-          icon={MoveUpRight}
-          message={t('coordinateTools.projection.hint')}
+      )}
+      {!draft.bearing && !draft.distance && !start.error && (
+        <ExampleCard
+          help={t('coordinateTools.projection.hint')}
+          onTryExample={() =>
+            updateDraft({
+              ...EXAMPLE,
+              start: start.point ? draft.start : EXAMPLE.start,
+            })
+          }
         />
       )}
     </ToolScreen>

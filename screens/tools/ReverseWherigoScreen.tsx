@@ -1,4 +1,3 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
 import {useRef} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,9 +6,12 @@ import {z} from 'zod';
 import {AppText} from '../../components/common/AppText';
 import {Card} from '../../components/common/Card';
 import {ErrorText} from '../../components/common/ErrorText';
-import {HintCard} from '../../components/coordinates/HintCard';
 import {PointResult} from '../../components/coordinateTools/PointResult';
-import {WherigoCodeField} from '../../components/coordinateTools/WherigoCodeField';
+import {
+  EXAMPLE_CODES,
+  WherigoCodeField,
+} from '../../components/coordinateTools/WherigoCodeField';
+import {ExampleCard} from '../../components/tools/ExampleCard';
 import {ToolScreen} from '../../components/tools/ToolScreen';
 import {formatDegreesMinutes} from '../../domain/coordinates/formats/degreesMinutes';
 import {
@@ -52,7 +54,7 @@ export function ReverseWherigoScreen(): ReactElement {
     }
   }
 
-  function renderResult(): ReactElement {
+  function renderResult(): ReactElement | null {
     if (result.ok) {
       return (
         <PointResult
@@ -65,13 +67,16 @@ export function ReverseWherigoScreen(): ReactElement {
         />
       );
     }
-    if (result.error.code === 'invalid-code-format') {
+    if (codes.join('') === '') {
       return (
-        <HintCard
-          icon={KeyRound}
-          message={t('coordinateTools.reverseWherigo.hint')}
+        <ExampleCard
+          help={t('coordinateTools.reverseWherigo.hint')}
+          onTryExample={() => saveCodes(EXAMPLE_CODES)}
         />
       );
+    }
+    if (result.error.code === 'invalid-code-format') {
+      return null;
     }
     return (
       <Card>

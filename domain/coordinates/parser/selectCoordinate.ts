@@ -5,7 +5,7 @@ import type {CoordinateError} from '../coordinateError';
 import type {CoordinateFormatId, CoordinateMatch} from '../coordinateFormat';
 import type {LatLon} from '../types';
 
-export interface DetectedCoordinate {
+interface DetectedCoordinate {
   point: LatLon;
   formatId: CoordinateFormatId;
 }
@@ -17,7 +17,7 @@ const ROUNDING_TOLERANCE_M = 3;
 /** Returns the one point on which all `matches` agree, or why there is none. */
 export function selectCoordinate(
   matches: CoordinateMatch[],
-): Result<DetectedCoordinate, CoordinateError> {
+): Result<LatLon, CoordinateError> {
   const definiteMatches = removeNestedMatches(
     matches.filter(match => !match.isTentative),
   );
@@ -37,7 +37,7 @@ export function selectCoordinate(
   }
   return error
     ? createFailure({code: error.code, candidates})
-    : createSuccess(coordinates[0]);
+    : createSuccess(candidates[0]);
 }
 
 /**

@@ -1,22 +1,19 @@
-import type {LucideIcon} from 'lucide-react-native';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {IconTile} from '../common/IconTile';
 
-interface HintCardProps {
-  icon: LucideIcon;
-  message: string;
-}
-
 /** Stands where the result will appear, and says what to enter for it. */
-export function HintCard({icon, message}: HintCardProps): ReactElement {
+export function ConvertHintCard(): ReactElement {
+  const {t} = useTranslation();
   return (
     <Card style={styles.card}>
-      <IconTile icon={icon} size={56} isRound />
+      <IconTile icon={ArrowLeftRight} size={56} isRound />
       <AppText color="secondaryText" isCentered>
-        {message}
+        {t('convert.hint')}
       </AppText>
     </Card>
   );
