@@ -1,6 +1,7 @@
 /** Each function returns the fields of a project that an edit changes. */
 import type {MultiCacheProject, Stage, WordSource} from './project';
 import {resolveVariables} from './resolveVariables';
+import type {Candidate} from './search/searchCandidates';
 import {VARIABLE_NAMES} from './variables';
 import type {VariableMap, VariableName} from './variables';
 import {calculateWordValue} from './wordValue';
@@ -44,21 +45,55 @@ export function setVariableInputs(
   return {variableInputs, variables};
 }
 
+/** Returns whether an edit of the word source may change the value of `name`. */
+export function followsWordSource(
+  project: MultiCacheProject,
+  name: VariableName,
+): boolean {
+  return (
+    getVariableInput(project, name) === '' ||
+    getActiveWordSource(project, name) !== null
+  );
+}
+
 /** Stores `source` and makes its value that of variable `name`. */
-export function setWordSource(
+export function applyWordSource(
   project: MultiCacheProject,
   name: VariableName,
   source: WordSource,
 ): ProjectChanges {
-  const wordSources = {...project.wordSources, [name]: source};
   const value = calculateWordValue(source);
-  // A source without a value must not erase a value that was typed directly.
-  if (value === null && !getActiveWordSource(project, name)) {
-    return {wordSources};
+  if (value === null && !followsWordSource(project, name)) {
+    return {};
   }
   return {
-    wordSources,
+    wordSources: {...project.wordSources, [name]: source},
     ...setVariableInputs(project, {[name]: String(value ?? '')}),
+  };
+}
+
+/** Stores `source`. A value that was typed directly stays. */
+export function editWordSource(
+  project: MultiCacheProject,
+  name: VariableName,
+  source: WordSource,
+): ProjectChanges {
+  return followsWordSource(project, name)
+    ? applyWordSource(project, name, source)
+    : {wordSources: {...project.wordSources, [name]: source}};
+}
+
+/** Fills in the values of a candidate for `stageId`, or else for the final. */
+export function applyCandidate(
+  project: MultiCacheProject,
+  stageId: string | undefined,
+  {inputs, text: pickedReading}: Candidate,
+): ProjectChanges {
+  return {
+    ...setVariableInputs(project, inputs),
+    ...(stageId
+      ? updateStage(project, stageId, {pickedReading})
+      : {pickedReading}),
   };
 }
 

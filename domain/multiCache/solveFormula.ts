@@ -5,6 +5,9 @@ import type {VariableReference} from './expression/expression';
 import {findMatches} from './findMatches';
 import type {FormulaError} from './formulaError';
 import type {ResolvedVariables} from './resolveVariables';
+import type {ResultStatus, ResultSummary} from './resultSummary';
+import {findPositionProblem} from './template/locatePoint';
+import type {PositionProblem} from './template/locatePoint';
 import {normalizeTemplate} from './template/maskTemplate';
 import {parseTemplate} from './template/parseTemplate';
 import type {ParsedTemplate} from './template/parseTemplate';
@@ -20,6 +23,8 @@ export interface FormulaSolution {
   error: FormulaError | null;
   /** Null unless the result has one reading or the user has picked one. */
   reading: Reading | null;
+  positionProblem: PositionProblem | null;
+  summary: ResultSummary;
 }
 
 /** Matches a probable hemisphere, or else captures a letter other than `x`. */
@@ -31,34 +36,62 @@ export function solveFormula(
   pickedReading: string | undefined,
 ): FormulaSolution {
   const parsed = parseTemplate(formula);
-  if (!parsed.ok) {
-    const {error} = parsed;
-    return {
-      template: null,
-      references: guessVariableReferences(formula),
-      result: {status: 'error', error},
-      error: error.code === 'empty-input' ? null : error,
-      reading: null,
-    };
-  }
-  const result = evaluateParsedTemplate(parsed.value, variables);
+  const template = parsed.ok ? parsed.value : null;
+  const result: TemplateResult = parsed.ok
+    ? evaluateParsedTemplate(parsed.value, variables)
+    : {status: 'error', error: parsed.error};
+  const reading =
+    result.status === 'solved'
+      ? selectReading(result.readings, pickedReading)
+      : null;
   return {
-    template: parsed.value,
-    references: listVariableReferences(parsed.value.parts),
+    template,
+    references: template
+      ? listVariableReferences(template.parts)
+      : guessVariableReferences(formula),
     result,
     error: getError(result),
-    reading:
-      result.status === 'solved'
-        ? selectReading(result.readings, pickedReading)
-        : null,
+    reading,
+    positionProblem: template && findPositionProblem(template),
+    summary: {
+      status: getStatus(result, reading),
+      lines: result.status === 'error' ? [] : (reading ?? result).lines,
+      missingVariables:
+        result.status === 'pending' ? result.missingVariables : [],
+    },
   };
 }
 
 function getError(result: TemplateResult): FormulaError | null {
-  if (result.status === 'solved') {
-    return null;
+  switch (result.status) {
+    case 'solved':
+      return null;
+    case 'pending':
+      return result.earlyError;
+    case 'error':
+      return result.error.code === 'empty-input' ? null : result.error;
   }
-  return result.status === 'pending' ? result.earlyError : result.error;
+}
+
+function getStatus(
+  result: TemplateResult,
+  reading: Reading | null,
+): ResultStatus {
+  if (result.status === 'error') {
+    return result.error.code === 'empty-input' ? 'empty' : 'error';
+  }
+  if (result.status === 'pending') {
+    return 'pending';
+  }
+  if (!reading) {
+    return 'ambiguous';
+  }
+  const isSettledByPick =
+    result.warning?.code === 'too-few-decimals' && result.readings.length > 1;
+  if (result.warning && !isSettledByPick) {
+    return 'flagged';
+  }
+  return reading.point ? 'solved' : 'incomplete';
 }
 
 function selectReading(

@@ -1,3 +1,4 @@
+import {formatDegreesMinutesAxes} from '../coordinates/formats/degreesMinutes';
 import type {LatLon} from '../coordinates/types';
 import {calculateDistance} from '../geodesy/sphere';
 import {listVariableNames} from './expression/expression';
@@ -8,6 +9,7 @@ import {
   resolveVariables,
 } from './resolveVariables';
 import type {ResolvedVariables} from './resolveVariables';
+import type {ResultStatus, ResultSummary} from './resultSummary';
 import {solveFormula} from './solveFormula';
 import type {FormulaSolution} from './solveFormula';
 import {solveProjection} from './solveProjection';
@@ -18,6 +20,7 @@ export type StageSolution = {
   stage: Stage;
   /** Null until the stage has one definite position. */
   point: LatLon | null;
+  summary: ResultSummary;
   variableNames: VariableName[];
   /** Null unless this stage and the one before it have a point. */
   distanceFromPreviousM: number | null;
@@ -93,6 +96,7 @@ function solveStage(
       stage,
       formula,
       point,
+      summary: formula.summary,
       variableNames: formula.references.map(({name}) => name),
       distanceFromPreviousM: measureFromLastStage(earlierStages, point),
     };
@@ -106,16 +110,36 @@ function solveStage(
     variables.values,
   );
   const {bearing, distance, point} = projection;
+  const variableNames = listVariableNames(
+    [bearing.expression, distance.expression].filter(node => node !== null),
+  );
+  const missingVariables = listMissingVariables(variableNames, variables);
   return {
     kind: 'projection',
     stage,
     projection,
     point,
-    variableNames: listVariableNames(
-      [bearing.expression, distance.expression].filter(node => node !== null),
-    ),
+    summary: {
+      status: getProjectionStatus(projection, missingVariables),
+      lines: point ? formatDegreesMinutesAxes(point) : [],
+      missingVariables,
+    },
+    variableNames,
     distanceFromPreviousM: measureFromLastStage(earlierStages, point),
   };
+}
+
+function getProjectionStatus(
+  {bearing, distance, point}: ProjectionSolution,
+  missingVariables: readonly VariableName[],
+): ResultStatus {
+  if (point) {
+    return 'solved';
+  }
+  if (bearing.error || distance.error) {
+    return 'error';
+  }
+  return missingVariables.length > 0 ? 'pending' : 'incomplete';
 }
 
 function measureFromLastStage(

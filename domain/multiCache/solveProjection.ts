@@ -18,7 +18,6 @@ export interface QuantitySolution {
 }
 
 export interface ProjectionSolution {
-  origin: LatLon | null;
   bearing: QuantitySolution;
   distance: QuantitySolution;
   point: LatLon | null;
@@ -54,11 +53,11 @@ export function solveProjection(
     },
   );
   if (!origin || bearing.value === null || distance.value === null) {
-    return {origin, bearing, distance, point: null};
+    return {bearing, distance, point: null};
   }
   const distanceM = convertToMetres(distance.value, distanceUnit);
   const point = projectWaypoint(origin, bearing.value, distanceM);
-  return {origin, bearing, distance, point};
+  return {bearing, distance, point};
 }
 
 function solveQuantity(

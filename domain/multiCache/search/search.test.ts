@@ -7,7 +7,7 @@ import {parseTemplate} from '../template/parseTemplate';
 import {measureDisplacements} from './measureDisplacements';
 import {MAX_LISTED_CANDIDATE_COUNT, searchCandidates} from './searchCandidates';
 import type {SearchFilters} from './searchCandidates';
-import {createSearchSpace, listUnknownNames} from './searchSpace';
+import {createSearchSpace, createSearchProblem} from './searchSpace';
 
 function getValue<Value>(result: Result<Value, {code: string}>) {
   if (!result.ok) {
@@ -19,9 +19,8 @@ function getValue<Value>(result: Result<Value, {code: string}>) {
 function createSpace(formula: string, inputs: VariableInputs = {}, max = 9) {
   const template = getValue(parseTemplate(formula));
   const variables = resolveVariables(inputs);
-  const names = getValue(listUnknownNames(template, variables));
-  const unknowns = names.map(name => ({name, min: 0, max}));
-  return createSearchSpace(template, variables, unknowns);
+  const problem = getValue(createSearchProblem(template, variables));
+  return createSearchSpace(problem, () => ({min: 0, max}));
 }
 
 function runSearch(
@@ -33,7 +32,7 @@ function runSearch(
   return [...searchCandidates(space, filters)].slice(-1)[0];
 }
 
-describe('listUnknownNames', () => {
+describe('createSearchProblem', () => {
   it.each([
     ['N 47° 22.ABC', {}, 'no-position'],
     ['N 47° 22.12A E 008° 32.456', {A: 1}, 'no-unknown'],
@@ -42,7 +41,9 @@ describe('listUnknownNames', () => {
   ])('refuses %s with %j as %s', (formula, inputs, code) => {
     const template = getValue(parseTemplate(formula));
 
-    expect(listUnknownNames(template, resolveVariables(inputs))).toMatchObject({
+    expect(
+      createSearchProblem(template, resolveVariables(inputs)),
+    ).toMatchObject({
       error: {code},
     });
   });

@@ -18,11 +18,21 @@ export const MAX_UNKNOWN_VALUE = 9999;
 /** Bounds the two axis tables at 12 MB each. */
 export const MAX_COMBINATION_COUNT = 1_000_000;
 
-/** An empty variable and the integers to try for it, both ends included. */
-export interface Unknown {
-  name: VariableName;
+/** A template that yields a point once its unknowns have values. */
+export interface SearchProblem {
+  template: ParsedTemplate;
+  variables: ResolvedVariables;
+  unknownNames: VariableName[];
+}
+
+/** The integers to try for an unknown, both ends included. */
+interface ValueRange {
   min: number;
   max: number;
+}
+
+interface Unknown extends ValueRange {
+  name: VariableName;
 }
 
 /** All combinations of values for the empty variables of a template. */
@@ -35,22 +45,22 @@ export interface SearchSpace {
   tables: AxisTable[];
 }
 
-export interface UnknownsError {
+export interface SearchProblemError {
   code: 'no-position' | 'no-unknown' | 'too-many-unknowns' | 'invalid-variable';
 }
 
 export type SearchSpaceError =
   {code: 'invalid-range'; name: VariableName} | {code: 'too-many-combinations'};
 
-/** Returns the variables to search for, or why `template` cannot be searched. */
-export function listUnknownNames(
-  template: ParsedTemplate,
+/** Finds the unknowns of `template`, which is null if it is malformed. */
+export function createSearchProblem(
+  template: ParsedTemplate | null,
   variables: ResolvedVariables,
-): Result<VariableName[], UnknownsError> {
-  const names = listMissingVariables(template.variableNames, variables);
-  if (findPositionProblem(template)) {
+): Result<SearchProblem, SearchProblemError> {
+  if (!template || findPositionProblem(template)) {
     return createFailure({code: 'no-position'});
   }
+  const names = listMissingVariables(template.variableNames, variables);
   if (names.length === 0) {
     return createFailure({code: 'no-unknown'});
   }
@@ -59,15 +69,14 @@ export function listUnknownNames(
   }
   return names.length > MAX_UNKNOWN_COUNT
     ? createFailure({code: 'too-many-unknowns'})
-    : createSuccess(names);
+    : createSuccess({template, variables, unknownNames: names});
 }
 
-/** `unknowns` has one entry per result of `listUnknownNames`. */
 export function createSearchSpace(
-  template: ParsedTemplate,
-  variables: ResolvedVariables,
-  unknowns: readonly Unknown[],
+  {template, variables, unknownNames}: SearchProblem,
+  getRange: (name: VariableName) => ValueRange,
 ): Result<SearchSpace, SearchSpaceError> {
+  const unknowns = unknownNames.map(name => ({name, ...getRange(name)}));
   const invalidUnknown = unknowns.find(unknown => !hasValidRange(unknown));
   if (invalidUnknown) {
     return createFailure({code: 'invalid-range', name: invalidUnknown.name});
