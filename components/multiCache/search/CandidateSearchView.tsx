@@ -1,0 +1,59 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {LatLon} from '../../../domain/coordinates/types';
+import type {Candidate} from '../../../domain/multiCache/search/searchCandidates';
+import type {SearchProblem} from '../../../domain/multiCache/search/searchSpace';
+import {useCandidateSearch} from '../../../hooks/multiCache/useCandidateSearch';
+import {useSearchFilters} from '../../../hooks/multiCache/useSearchFilters';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import type {ScreenHeaderProps} from '../../common/ScreenHeader';
+import {ScrollScreen} from '../../common/ScrollScreen';
+import {CandidateList} from './CandidateList';
+import {FiltersCard} from './FiltersCard';
+import {SearchStatusCard} from './SearchStatusCard';
+import {UnknownsCard} from './UnknownsCard';
+
+interface CandidateSearchViewProps extends ScreenHeaderProps {
+  problem: SearchProblem;
+  /** The result so far, with its unknown digits. */
+  pendingLines: readonly string[];
+  initialCenter: LatLon | null;
+  onPick: (candidate: Candidate) => void;
+}
+
+export function CandidateSearchView({
+  problem,
+  pendingLines,
+  initialCenter,
+  onPick,
+  ...headerProps
+}: CandidateSearchViewProps): ReactElement {
+  const {t} = useTranslation();
+  const filterForm = useSearchFilters(initialCenter);
+  const search = useCandidateSearch(problem, filterForm.filters);
+  const progress = search.run?.progress;
+  const countText = progress
+    ? t('multiCache.search.count', {count: progress.matchCount})
+    : null;
+  useAnnouncement(countText);
+
+  return (
+    <ScrollScreen {...headerProps} keyboardResult={countText}>
+      <SearchStatusCard
+        search={search}
+        pendingLines={pendingLines}
+        countText={countText}
+      />
+      <UnknownsCard names={problem.unknownNames} search={search} />
+      <FiltersCard names={problem.unknownNames} form={filterForm} />
+      {progress && progress.matchCount > 0 && (
+        <CandidateList
+          candidates={progress.candidates}
+          isTruncated={progress.matchCount > progress.candidates.length}
+          center={filterForm.filters?.area?.center}
+          onPick={onPick}
+        />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,97 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {formatDistance} from '../../../domain/geodesy/format';
+import {
+  MAX_COMBINATION_COUNT,
+  MAX_UNKNOWN_VALUE,
+} from '../../../domain/multiCache/search/searchSpace';
+import type {VariableName} from '../../../domain/multiCache/variables';
+import {DEFAULT_RANGE} from '../../../hooks/multiCache/useCandidateSearch';
+import type {CandidateSearch} from '../../../hooks/multiCache/useCandidateSearch';
+import {useSettings} from '../../../hooks/useSettings';
+import {AppText} from '../../common/AppText';
+import {Card} from '../../common/Card';
+import {CardHeader} from '../../common/CardHeader';
+import {ErrorText} from '../../common/ErrorText';
+import {TextField} from '../../common/TextField';
+
+interface UnknownsCardProps {
+  names: readonly VariableName[];
+  search: CandidateSearch;
+}
+
+const RANGE_ENDS = ['min', 'max'] as const;
+
+/** The range of each unknown, and how far it can move the result. */
+export function UnknownsCard({
+  names,
+  search: {ranges, setRange, rangeError, displacementsM},
+}: UnknownsCardProps): ReactElement {
+  const {t} = useTranslation();
+  const {lengthUnit} = useSettings();
+
+  function formatDisplacement(name: VariableName): string {
+    const distanceM = displacementsM?.[name];
+    return distanceM === undefined
+      ? name
+      : t('multiCache.search.displacement', {
+          name,
+          distance: formatDistance(distanceM, lengthUnit).replace(
+            ' ',
+            '\u00a0',
+          ),
+        });
+  }
+
+  return (
+    <Card>
+      <CardHeader label={t('multiCache.search.unknowns')} />
+      {names.map(name => (
+        <View key={name} style={styles.row}>
+          <AppText variant="bodyStrong" style={styles.displacement}>
+            {formatDisplacement(name)}
+          </AppText>
+          {RANGE_ENDS.map(end => (
+            <View key={end} style={styles.rangeEnd}>
+              <TextField
+                kind="integer"
+                selectTextOnFocus
+                label={t(`multiCache.search.${end}`)}
+                aria-label={t(`multiCache.search.${end}Of`, {name})}
+                placeholder={DEFAULT_RANGE[end]}
+                value={ranges[name]?.[end] ?? DEFAULT_RANGE[end]}
+                onChangeText={text =>
+                  setRange(name, {...ranges[name], [end]: text})
+                }
+                style={styles.input}
+              />
+            </View>
+          ))}
+        </View>
+      ))}
+      {rangeError?.code === 'invalid-range' && (
+        <ErrorText
+          message={t('multiCache.search.invalidRange', {
+            name: rangeError.name,
+            limit: MAX_UNKNOWN_VALUE,
+          })}
+        />
+      )}
+      {rangeError?.code === 'too-many-combinations' && (
+        <ErrorText
+          message={t('multiCache.search.tooManyCombinations', {
+            limit: MAX_COMBINATION_COUNT,
+          })}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  displacement: {flex: 5, paddingTop: 8},
+  rangeEnd: {flex: 2},
+  input: {paddingHorizontal: 2, textAlign: 'center'},
+});

@@ -1,0 +1,71 @@
+import ScanSearch from 'lucide-react-native/icons/scan-search';
+import {useCallback, useMemo} from 'react';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/common/Button';
+import {EmptyState} from '../../components/common/EmptyState';
+import {ScrollScreen} from '../../components/common/ScrollScreen';
+import {CandidateSearchView} from '../../components/multiCache/search/CandidateSearchView';
+import {applyCandidate} from '../../domain/multiCache/projectEdits';
+import type {Candidate} from '../../domain/multiCache/search/searchCandidates';
+import {findSearchTarget} from '../../domain/multiCache/search/searchTarget';
+import {useProject} from '../../hooks/multiCache/useProject';
+import type {ToolsScreenProps} from '../../navigation/routes';
+
+export function MissingValuesScreen({
+  navigation,
+  route,
+}: ToolsScreenProps<'MissingValues'>): ReactElement | null {
+  const {t} = useTranslation();
+  const {projectId, stageId} = route.params;
+  const editor = useProject(projectId);
+  const target = useMemo(
+    () => editor && findSearchTarget(editor.solution, stageId),
+    [editor, stageId],
+  );
+  const pickCandidate = useCallback(
+    (candidate: Candidate) => {
+      navigation.goBack();
+      editor?.updateProject(project =>
+        applyCandidate(project, stageId, candidate),
+      );
+    },
+    [editor, navigation, stageId],
+  );
+  if (!editor || !target) {
+    return null;
+  }
+  const {problem, pendingLines, previousPoint} = target;
+  const headerProps = {
+    title: t('multiCache.search.title'),
+    subtitle: editor.project.name,
+    onBack: navigation.goBack,
+  };
+
+  if (!problem.ok) {
+    const {code} = problem.error;
+    return (
+      <ScrollScreen {...headerProps}>
+        <EmptyState
+          icon={ScanSearch}
+          title={t(`multiCache.search.unavailable.${code}.title`)}
+          message={t(`multiCache.search.unavailable.${code}.message`)}>
+          <Button
+            variant="primary"
+            label={t('multiCache.search.backToFormula')}
+            onPress={navigation.goBack}
+          />
+        </EmptyState>
+      </ScrollScreen>
+    );
+  }
+  return (
+    <CandidateSearchView
+      {...headerProps}
+      problem={problem.value}
+      pendingLines={pendingLines}
+      initialCenter={previousPoint}
+      onPick={pickCandidate}
+    />
+  );
+}
