@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import type {CodeTableCategory} from '../domain/codeTables/types';
 import {CodeTableListScreen} from '../screens/CodeTableListScreen';
 import {CodeTableScreen} from '../screens/CodeTableScreen';
+import {SymbolSearchScreen} from '../screens/SymbolSearchScreen';
 
 export type CodeTablesRoutes = {
   /** `category` is the selected filter. */
@@ -22,6 +23,7 @@ export function CodeTablesNavigator(): ReactElement {
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="CodeTableList" component={CodeTableListScreen} />
       <Stack.Screen name="CodeTable" component={CodeTableScreen} />
+      <Stack.Screen name="SymbolSearch" component={SymbolSearchScreen} />
     </Stack.Navigator>
   );
 }

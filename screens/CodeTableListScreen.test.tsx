@@ -65,6 +65,14 @@ describe('the code table list', () => {
     expect(listTableNames()).not.toContain('Abaddon code');
   });
 
+  it('opens the symbol search with Draw', async () => {
+    await renderList();
+
+    await pressButton('Draw');
+
+    expect(screen.getByText('Draw a symbol')).toBeVisible();
+  });
+
   it('returns to all tables from a search without results', async () => {
     await renderList();
     await enterText('Search tables', 'qqq');

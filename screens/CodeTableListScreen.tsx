@@ -1,4 +1,5 @@
 import {useScrollToTop} from '@react-navigation/native';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,6 +11,7 @@ import {CategoryFilter} from '../components/codeTables/list/CategoryFilter';
 import {NoTablesFound} from '../components/codeTables/list/NoTablesFound';
 import {TableList} from '../components/codeTables/list/TableList';
 import type {TableListItem} from '../components/codeTables/list/TableList';
+import {Button} from '../components/common/Button';
 import {Screen} from '../components/common/Screen';
 import {SearchField} from '../components/common/SearchField';
 import {
@@ -59,6 +61,11 @@ export function CodeTableListScreen({
     [navigation],
   );
 
+  function openSymbolSearch(): void {
+    Keyboard.dismiss();
+    navigation.navigate('SymbolSearch');
+  }
+
   function clearFilters(): void {
     setQuery('');
     selectCategory(undefined);
@@ -77,6 +84,12 @@ export function CodeTableListScreen({
             onChangeText={setQuery}
           />
         </View>
+        <Button
+          variant="elevated"
+          icon={PenLine}
+          label={t('codeTables.list.draw')}
+          onPress={openSymbolSearch}
+        />
       </View>
       <CategoryFilter value={category} onChange={selectCategory} />
       <TableList
@@ -97,6 +110,11 @@ export function CodeTableListScreen({
 }
 
 const styles = StyleSheet.create({
-  searchRow: {flexDirection: 'row', gap: 8, paddingHorizontal: SCREEN_MARGIN},
-  searchField: {flex: 1},
+  searchRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 8,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+  searchField: {flexGrow: 1, flexBasis: 140},
 });

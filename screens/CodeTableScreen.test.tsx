@@ -215,6 +215,14 @@ describe('encoding', () => {
     expect(screen.getByRole('img', {name: 'Number sign'})).toBeVisible();
   });
 
+  it('clears the text and its symbols', async () => {
+    await renderEncodedText('pigpen', 'OAK');
+
+    await pressButton('Clear');
+
+    expect(listEncodedSymbols()).toEqual([]);
+  });
+
   it('explains grey characters', async () => {
     await renderEncodedText('pigpen', 'A1');
 

@@ -9,7 +9,6 @@ import {EncodePanel} from '../components/codeTables/encode/EncodePanel';
 import {FavouriteButton} from '../components/codeTables/FavouriteButton';
 import {hyphenateTableName} from '../components/codeTables/hyphenateTableName';
 import {formatCharset} from '../components/codeTables/labels';
-import {AppText} from '../components/common/AppText';
 import {Screen} from '../components/common/Screen';
 import {SegmentedControl} from '../components/common/SegmentedControl';
 import {useLanguage} from '../hooks/useLanguage';
@@ -66,13 +65,7 @@ export function CodeTableScreen({
               onChange={setMode}
             />
           }
-          credit={
-            summary.credit && (
-              <AppText variant="secondary" color="secondaryText" isCentered>
-                {t('codeTables.credit', {credit: summary.credit})}
-              </AppText>
-            )
-          }
+          credit={summary.credit}
         />
       </View>
     </Screen>

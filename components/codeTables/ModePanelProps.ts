@@ -8,6 +8,6 @@ export interface ModePanelProps {
   contentWidth: number;
   /** Stands at the top of the panel's first card. */
   modeSwitch: ReactNode;
-  /** Stands at the end of the scrolling content. */
-  credit: ReactNode;
+  /** See `CodeTableSummary.credit`. */
+  credit: string | undefined;
 }

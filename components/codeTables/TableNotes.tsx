@@ -1,4 +1,5 @@
 import type {LucideIcon} from 'lucide-react-native';
+import Copyright from 'lucide-react-native/icons/copyright';
 import Info from 'lucide-react-native/icons/info';
 import MoveLeft from 'lucide-react-native/icons/move-left';
 import type {ReactElement} from 'react';
@@ -21,6 +22,11 @@ export function TableNotes({table}: {table: CodeTable}): ReactElement {
       {table.note && <Note icon={Info} text={table.note[language]} />}
     </>
   );
+}
+
+export function TableCredit({credit}: {credit: string}): ReactElement {
+  const {t} = useTranslation();
+  return <Note icon={Copyright} text={t('codeTables.credit', {credit})} />;
 }
 
 function Note({icon, text}: {icon: LucideIcon; text: string}): ReactElement {

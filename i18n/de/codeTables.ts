@@ -22,6 +22,7 @@ export const codeTables: Translation<typeof source> = {
   list: {
     subtitle: '{{tableCount}} Symbolalphabete, alle offline',
     search: 'Suchen',
+    draw: 'Zeichnen',
     category: 'Kategorie',
     favourites: 'Favoriten',
     allTables: 'Alle Tabellen',

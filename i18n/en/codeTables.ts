@@ -19,6 +19,7 @@ export const codeTables = {
   list: {
     subtitle: '{{tableCount}} symbol alphabets, all offline',
     search: 'Search tables',
+    draw: 'Draw',
     category: 'Category',
     favourites: 'Favourites',
     allTables: 'All tables',

@@ -22,6 +22,7 @@ export const codeTables: Translation<typeof source> = {
   list: {
     subtitle: '{{tableCount}} alphabets, tous hors ligne',
     search: 'Rechercher',
+    draw: 'Dessiner',
     category: 'Catégorie',
     favourites: 'Favoris',
     allTables: 'Toutes les tables',

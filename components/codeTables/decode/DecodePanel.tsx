@@ -4,7 +4,7 @@ import {CARD_GAP, SCREEN_MARGIN} from '../../../assets/theme';
 import {useDecodedMessage} from '../../../hooks/useDecodedMessage';
 import {Card} from '../../common/Card';
 import type {ModePanelProps} from '../ModePanelProps';
-import {TableNotes} from '../TableNotes';
+import {TableCredit, TableNotes} from '../TableNotes';
 import {DecodedOutput} from './DecodedOutput';
 import {EditKeys} from './EditKeys';
 import {SymbolKeyboard} from './SymbolKeyboard';
@@ -34,7 +34,7 @@ export function DecodePanel({
           width={contentWidth}
           onKeyPress={editor.appendKeyPress}
         />
-        {credit}
+        {credit ? <TableCredit credit={credit} /> : null}
       </ScrollView>
       <EditKeys
         isEmpty={editor.message.tokens.length === 0}

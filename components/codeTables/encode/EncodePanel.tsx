@@ -1,3 +1,4 @@
+import X from 'lucide-react-native/icons/x';
 import {useDeferredValue, useMemo} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -15,11 +16,12 @@ import type {TranslationKey} from '../../../i18n/types';
 import {AppText} from '../../common/AppText';
 import {Card} from '../../common/Card';
 import {CardHeader} from '../../common/CardHeader';
+import {IconButton} from '../../common/IconButton';
 import {TextField} from '../../common/TextField';
 import {CARD_SEGMENT_PADDING, CardSegment} from '../CardSegment';
 import {KeyboardAwareList} from '../KeyboardAwareList';
 import type {ModePanelProps} from '../ModePanelProps';
-import {TableNotes} from '../TableNotes';
+import {TableCredit, TableNotes} from '../TableNotes';
 import {EncodedLine, estimateTokenWidth} from './EncodedLine';
 
 const draftSchema = z.object({text: z.string().catch('')});
@@ -69,6 +71,17 @@ export function EncodePanel({
               onChangeText={text => updateDraft({text})}
               maxLength={MAX_MESSAGE_LENGTH}
               multiline
+              trailing={
+                <View style={styles.clearButton}>
+                  <IconButton
+                    icon={X}
+                    variant="tonal"
+                    label={t('common.clear')}
+                    isDisabled={draft.text === ''}
+                    onPress={() => updateDraft({text: ''})}
+                  />
+                </View>
+              }
               style={styles.input}
             />
           </Card>
@@ -92,7 +105,7 @@ export function EncodePanel({
           </CardSegment>
           <View style={styles.notes}>
             <TableNotes table={table} />
-            {credit}
+            {credit ? <TableCredit credit={credit} /> : null}
           </View>
         </View>
       }
@@ -123,6 +136,7 @@ const styles = StyleSheet.create({
   },
   // Leaves room for symbols above the system keyboard.
   input: {maxHeight: 112},
+  clearButton: {paddingBottom: 4},
   outputHeader: {paddingTop: CARD_SEGMENT_PADDING, paddingBottom: CARD_GAP},
   outputFooter: {paddingBottom: CARD_SEGMENT_PADDING},
   notes: {gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingBottom: CARD_GAP},
