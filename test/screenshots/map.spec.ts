@@ -6,17 +6,19 @@ import {
 } from '../browser/preview';
 import {defineScreenshot} from './defineScreenshot';
 
-/** Opens the live map, waits for the tiles of `sourceIds`, then runs `prepare`. */
-function defineMapScreenshot(name, sourceIds, {prepare, ...setup} = {}) {
+/** Opens the live map, runs `prepare` and waits for the tiles of `sourceIds`. */
+function defineMapScreenshot(name, sourceIds, {options, prepare} = {}) {
   defineScreenshot(name, {
-    ...setup,
-    async prepare(page, t) {
-      await pressButton(page, t('common.map'));
+    options,
+    async prepare(page) {
+      await pressButton(page, 'Map');
       await getPin(page).waitFor();
+      await prepare?.(page);
+    },
+    async beforeCapture(page) {
       for (const sourceId of sourceIds) {
         await waitForTiles(page, sourceId);
       }
-      await prepare?.(page, t);
     },
   });
 }
@@ -34,25 +36,21 @@ defineMapScreenshot('map-osm-rate-limited', [], {
 });
 defineMapScreenshot('map-slow', [], {
   options: {swissTiles: 'delay', trailsTiles: 'delay'},
-  prepare: (page, t) => getVisibleText(page, t('map.notices.slow')).waitFor(),
+  prepare: page => getVisibleText(page, 'Slow connection').waitFor(),
 });
 defineMapScreenshot('map-second-point', ['swiss', 'trails'], {
-  async prepare(page, t) {
+  async prepare(page) {
     await page.mouse.click(90, 190, {delay: 1000});
-    await getMapFrame(page).getByText(t('map.secondPoint.title')).waitFor();
+    await getMapFrame(page).getByText('Marked point').waitFor();
   },
 });
 defineMapScreenshot('map-layer-sheet', ['swiss', 'trails'], {
-  prepare: (page, t) =>
-    pressButton(
-      page,
-      t('map.layerLabel', {layer: t('map.layers.swiss.badge')}),
-    ),
+  prepare: page => pressButton(page, 'Map layer: Swiss'),
 });
 defineMapScreenshot('map-no-permission', [], {
   prepare: page => changePreviewOptions(page, {permission: 'blocked'}),
 });
 defineScreenshot('map-polar', {
   options: {position: '88,10'},
-  prepare: (page, t) => pressButton(page, t('common.map')),
+  prepare: page => pressButton(page, 'Map'),
 });
