@@ -93,7 +93,7 @@ function isCalculationStart(text: string, index: number): boolean {
   return (
     isWordStart &&
     /[\w([{]/.test(text[index]) &&
-    !/[+*/·-]/.test(text.slice(0, index).trimEnd().slice(-1))
+    !/[+*/·^-]/.test(text.slice(0, index).trimEnd().slice(-1))
   );
 }
 

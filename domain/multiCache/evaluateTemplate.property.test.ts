@@ -190,7 +190,7 @@ describe('evaluateTemplate', () => {
 
   it('throws for no template and no typed value', () => {
     const unit = fc.constantFrom(
-      ...'NEOAx047°.,\'" ()[]+-*/:=\n',
+      ...'NEOAx047°.,\'" ()[]+-*/^²:=\n',
       '32T ',
       '(A)',
     );

@@ -25,6 +25,7 @@ export type FormulaErrorCode =
   | 'negative-result'
   | 'fractional-result'
   | 'number-too-large'
+  | 'exponent-out-of-range'
   | 'latitude-out-of-range'
   | 'longitude-out-of-range'
   | 'minutes-out-of-range'

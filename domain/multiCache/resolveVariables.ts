@@ -5,6 +5,7 @@ import {
   createOperandFromDigits,
   evaluateDigits,
   evaluateExpression,
+  isTooLarge,
 } from './expression/evaluateExpression';
 import {
   listVariableNames,
@@ -30,8 +31,6 @@ export interface ResolvedVariables {
   /** The variables typed as text, each after those that it refers to. */
   definitions: Map<VariableName, Expression>;
 }
-
-const MAX_MAGNITUDE = BigInt(Number.MAX_SAFE_INTEGER);
 
 /** Evaluates `inputs`, which may refer to each other. */
 export function resolveVariables(inputs: VariableInputs): ResolvedVariables {
@@ -104,7 +103,7 @@ export function evaluateDefinition(
   if (!result.ok) {
     return result;
   }
-  if (result.value.n > MAX_MAGNITUDE || result.value.d > MAX_MAGNITUDE) {
+  if (isTooLarge(result.value)) {
     return createFormulaFailure('number-too-large', definition.range);
   }
   const digits = evaluateDigits(definition, values);

@@ -217,6 +217,8 @@ export const multiCache: Translation<typeof source> = {
     'fractional-result': 'Das ergibt keine ganze Zahl. Prüfe die Werte.',
     'number-too-large':
       'Diese Zahl ist zu groß. Verwende höchstens 15 Stellen.',
+    'exponent-out-of-range':
+      'Eine Hochzahl muss eine ganze Zahl von 0 bis 32 sein.',
     'latitude-out-of-range':
       'Das ergibt keine Breite von 0 bis 90°. Prüfe die Werte.',
     'longitude-out-of-range':

@@ -207,6 +207,7 @@ export const multiCache = {
     'negative-result': 'This gives a negative number. Check the values.',
     'fractional-result': 'This does not give a whole number. Check the values.',
     'number-too-large': 'This number is too large. Use at most 15 digits.',
+    'exponent-out-of-range': 'An exponent must be a whole number from 0 to 32.',
     'latitude-out-of-range':
       'This gives no latitude from 0 to 90°. Check the values.',
     'longitude-out-of-range':

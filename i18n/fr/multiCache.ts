@@ -225,6 +225,7 @@ export const multiCache: Translation<typeof source> = {
     'fractional-result': 'Le résultat n’est pas entier. Vérifiez les valeurs.',
     'number-too-large':
       'Ce nombre est trop grand. Utilisez au plus 15 chiffres.',
+    'exponent-out-of-range': 'Un exposant doit être un entier de 0 à 32.',
     'latitude-out-of-range':
       'Ce n’est pas une latitude de 0 à 90°. Vérifiez les valeurs.',
     'longitude-out-of-range':

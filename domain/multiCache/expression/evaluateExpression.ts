@@ -1,8 +1,16 @@
 import {Fraction} from 'fraction.js';
 import {createSuccess} from '../../result';
 import {createFormulaFailure} from '../formulaError';
-import type {FormulaResult} from '../formulaError';
+import type {FormulaResult, TextRange} from '../formulaError';
 import type {Expression, Operand, VariableValues} from './expression';
+
+const MAX_EXPONENT = 32n;
+const MAX_MAGNITUDE = BigInt(Number.MAX_SAFE_INTEGER);
+
+/** Returns whether a `number` cannot hold the numerator or the denominator. */
+export function isTooLarge(value: Fraction): boolean {
+  return value.n > MAX_MAGNITUDE || value.d > MAX_MAGNITUDE;
+}
 
 export function createOperand(value: Fraction): Operand {
   const isNonNegativeInteger = value.s > 0n && value.d === 1n;
@@ -116,5 +124,21 @@ function evaluateBinary(
       return right.value.n === 0n
         ? createFormulaFailure('division-by-zero', expression.range)
         : createSuccess(left.value.div(right.value));
+    case '^':
+      return raiseToPower(left.value, right.value, expression.range);
   }
+}
+
+/** Both limits keep nested powers from growing without bound. */
+function raiseToPower(
+  base: Fraction,
+  exponent: Fraction,
+  range: TextRange,
+): FormulaResult<Fraction> {
+  if (exponent.s < 0n || exponent.d !== 1n || exponent.n > MAX_EXPONENT) {
+    return createFormulaFailure('exponent-out-of-range', range);
+  }
+  return isTooLarge(base)
+    ? createFormulaFailure('number-too-large', range)
+    : createSuccess(base.pow(exponent) as Fraction);
 }

@@ -3,7 +3,8 @@
  *
  *   sum     = product {("+" | "-") product}
  *   product = signed {("*" | "/") signed}
- *   signed  = ["-"] (group | numeral)
+ *   signed  = ["-"] power
+ *   power   = (group | numeral) ["^" signed | "²" | "³"]
  *   group   = openingBracket sum closingBracket
  *   numeral = (number | variable) {number | variable}   (without spaces)
  */
@@ -93,13 +94,7 @@ function parseOperatorChain(
     if (!right.ok) {
       return right;
     }
-    left = createSuccess({
-      kind: 'binary',
-      operator: token.operator,
-      left: left.value,
-      right: right.value,
-      range: joinRanges(left.value.range, right.value.range),
-    });
+    left = createBinary(token.operator, left.value, right.value);
   }
   return left;
 }
@@ -107,10 +102,10 @@ function parseOperatorChain(
 function parseSigned(cursor: TokenCursor): ParseResult {
   const token = peekToken(cursor);
   if (token?.kind !== 'operator' || token.operator !== '-') {
-    return parseUnsigned(cursor);
+    return parsePower(cursor);
   }
   cursor.index++;
-  const operand = parseUnsigned(cursor);
+  const operand = parsePower(cursor);
   if (!operand.ok) {
     return operand;
   }
@@ -118,10 +113,39 @@ function parseSigned(cursor: TokenCursor): ParseResult {
   return createSuccess({kind: 'negation', operand: operand.value, range});
 }
 
-function parseUnsigned(cursor: TokenCursor): ParseResult {
-  return peekToken(cursor)?.kind === 'openingBracket'
-    ? parseGroup(cursor)
-    : parseNumeral(cursor);
+function parsePower(cursor: TokenCursor): ParseResult {
+  const base =
+    peekToken(cursor)?.kind === 'openingBracket'
+      ? parseGroup(cursor)
+      : parseNumeral(cursor);
+  const exponent = base.ok ? parseExponent(cursor) : null;
+  if (!base.ok || !exponent) {
+    return base;
+  }
+  return exponent.ok ? createBinary('^', base.value, exponent.value) : exponent;
+}
+
+/** Returns null if no exponent follows. */
+function parseExponent(cursor: TokenCursor): ParseResult | null {
+  const token = peekToken(cursor);
+  if (token?.kind === 'superscript') {
+    cursor.index++;
+    return createSuccess({...token, kind: 'integer'});
+  }
+  if (token?.kind === 'operator' && token.operator === '^') {
+    cursor.index++;
+    return parseSigned(cursor);
+  }
+  return null;
+}
+
+function createBinary(
+  operator: Operator,
+  left: Expression,
+  right: Expression,
+): ParseResult {
+  const range = joinRanges(left.range, right.range);
+  return createSuccess({kind: 'binary', range, operator, left, right});
 }
 
 function parseGroup(cursor: TokenCursor): ParseResult {

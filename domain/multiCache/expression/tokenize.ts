@@ -4,12 +4,13 @@ import type {FormulaResult, TextRange} from '../formulaError';
 import {isVariableName} from '../variables';
 import type {VariableName} from '../variables';
 
-export type Operator = '+' | '-' | '*' | '/';
+export type Operator = '+' | '-' | '*' | '/' | '^';
 
 export type Token = {range: TextRange} & (
   | {kind: 'number'; text: string}
   | {kind: 'variable'; name: VariableName}
   | {kind: 'operator'; operator: Operator}
+  | {kind: 'superscript'; digits: string}
   | {kind: 'openingBracket'}
   | {kind: 'closingBracket'}
 );
@@ -64,6 +65,7 @@ function readToken(
       return {kind: 'closingBracket', range};
     case '+':
     case '-':
+    case '^':
       return {kind: 'operator', range, operator: character};
     case '*':
     case '·':
@@ -71,6 +73,10 @@ function readToken(
     case '/':
     case ':':
       return {kind: 'operator', range, operator: '/'};
+    case '²':
+      return {kind: 'superscript', range, digits: '2'};
+    case '³':
+      return {kind: 'superscript', range, digits: '3'};
   }
   if (isDigit(character)) {
     return readNumber(text, start);

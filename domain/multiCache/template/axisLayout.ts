@@ -49,6 +49,7 @@ const MAX_GRID_DIGIT_COUNT = 7;
 
 const SEGMENT = /([^ °'".,](?:[^°'".,]*[^ °'".,])?)([ °'".,]*)/g;
 const GRID_NUMBER = /^[\w#][\w# ']*$/;
+const SPACED_ANGLE = /^\w{1,3} \w\w /;
 const DOTTED_GRID_NUMBER = /^(?:\w\.\w{3}|[1-9]\w\w)\.[\w#][\w# ]*$/;
 
 /** Returns null if `range` of `mask` is not an angle. */
@@ -57,10 +58,14 @@ export function readAngleLayout(
   range: TextRange,
 ): AxisLayout | null {
   const writtenSegments = splitAtMarks(mask, range);
-  if (writtenSegments[0]?.start !== range.start || !writtenSegments[0].mark) {
+  if (writtenSegments[0]?.start !== range.start) {
     return null;
   }
   const segments = restoreMarks(writtenSegments);
+  // Without any mark, only `47 22 ABC` is recognizable as an angle.
+  if (!writtenSegments[0].mark && segments.length < 3) {
+    return null;
+  }
   const marks = segments.slice(0, -1).map(({mark}) => `${mark}#`);
   const notation = NOTATIONS[`#${marks.join('')}`];
   if (!notation) {
@@ -86,6 +91,7 @@ export function readGridLayout(
   const axisMask = mask.slice(range.start, range.end);
   if (
     !(GRID_NUMBER.test(axisMask) || DOTTED_GRID_NUMBER.test(axisMask)) ||
+    SPACED_ANGLE.test(axisMask) ||
     countSlots(axisMask) > MAX_GRID_DIGIT_COUNT
   ) {
     return null;
@@ -163,7 +169,8 @@ function restoreMarks(writtenSegments: readonly Segment[]): Segment[] {
   }
   if (segments.length > 1 && hasSecondsAfterSpace(segments[1])) {
     segments.splice(1, 1, ...splitAtFirstSpace(segments[1], "'"));
-  } else if (segments.length === 3 && isDecimalMark(segments[1], segments[2])) {
+  }
+  if (segments.length === 3 && isDecimalMark(segments[1], segments[2])) {
     segments[1] = {...segments[1], mark: '.'};
   }
   return segments;
@@ -178,7 +185,7 @@ function hasSecondsAfterSpace({mask}: Segment): boolean {
   );
 }
 
-/** In `47° 22'ABC`, the minute mark stands for the decimal point. */
+/** In `47° 22'ABC` and `47° 22 ABC`, the last mark stands for the decimal point. */
 function isDecimalMark(minutes: Segment, last: Segment): boolean {
   return (
     minutes.mark === "'" && last.mark === '' && countSlots(last.mask) !== 2

@@ -74,7 +74,7 @@ function calculateAnglePenalty({format, fields}: AxisLayout): number {
 
 function calculateDecimalsPenalty(mask: string): number {
   if (hasOperator(mask)) {
-    return /\w$/.test(mask) ? 0 : PENALTIES.impossibleDecimals;
+    return /[\w²³]$/.test(mask) ? 0 : PENALTIES.impossibleDecimals;
   }
   const slotCount = countSlots(mask);
   if (slotCount === 3 || /^[a-z#]_*$/i.test(mask)) {

@@ -16,23 +16,29 @@ import {isHemisphereWord} from './hemisphereMarkers';
 /** A caption before the coordinate, such as `Final:` or `Stage 2 =`. */
 const LEADING_LABEL = /^ *([a-zà-ÿ]{3,})[a-zà-ÿ' -]*\d{0,2} *[:=]/i;
 /** Two digits complete a latitude, so a following `o` or `*` is a degree sign. */
-const IMPROVISED_DEGREE_SIGN = /^ *[NS]? *\d\d([o*]) *\w/i;
-const OPERATOR = /[+*/·:-]/;
-const UNEXPECTED_CHARACTER = /[^\da-zA-Z °'".,;:=|+*/·()[\]{}-]+/;
+const IMPROVISED_DEGREE_SIGN = /^ *[NS]? *\d\d(?:[o*]| ?deg|&deg;) *[\w([{]/i;
+const ABBREVIATED_HEMISPHERE = /^ *[NS]\. ?\d/i;
+const GERMAN_SOUTH = /süd/i;
+const OPERATOR = /[+*/·:^²³-]/;
+const UNEXPECTED_CHARACTER = /[^\da-zA-Z °'".,;:=|+*/·^²³()[\]{}-]+/;
 
-/** Applies `normalizeFormula`, blanks a leading label and restores `°`. */
+/** Applies `normalizeFormula` and blanks or replaces what is only decoration. */
 export function normalizeTemplate(template: string): string {
-  const text = normalizeFormula(template)
-    .replace(/süd/i, 'sud')
-    .replace(/&deg;/g, '°    ')
+  let text = normalizeFormula(template)
+    .replace(GERMAN_SOUTH, 'sud')
     .replace(LEADING_LABEL, (label, firstWord) =>
       isHemisphereWord(firstWord) ? label : ' '.repeat(label.length),
     );
-  const degreeSign = IMPROVISED_DEGREE_SIGN.exec(text)?.[1];
-  if (degreeSign === undefined || text.includes('°')) {
-    return text;
+  if (ABBREVIATED_HEMISPHERE.test(text)) {
+    text = text.replace(/\b([NSEWO])\.(?= ?\d)/gi, '$1 ');
   }
-  return text.replace(/((?:^|\b[NSEWO]) *\d{1,3})[o*]/gi, '$1°');
+  if (!text.includes('°') && IMPROVISED_DEGREE_SIGN.test(text)) {
+    text = text.replace(
+      /((?:^|\b[NSEWO]) *\d{1,3})([o*]| ?deg|&deg;)/gi,
+      (_match, degrees, sign) => degrees + '°'.padEnd(sign.length),
+    );
+  }
+  return text;
 }
 
 /** Returns the mask of the normalized `text`. */

@@ -36,7 +36,8 @@ function renderAxis(
   let offset = range.start;
   fields.forEach((field, index) => {
     const prefix = source.slice(offset, field.range.start);
-    line += field.role === 'decimals' ? prefix.trim() : prefix;
+    // Spaces around a decimal point are dropped; a space in its place is kept.
+    line += field.role === 'decimals' ? prefix.trim() || prefix : prefix;
     line += fieldDigits[index];
     offset = field.range.end;
   });
