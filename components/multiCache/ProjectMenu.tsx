@@ -6,6 +6,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useShareGpxItem} from '../../hooks/exchange/useShareGpxItem';
 import {useAddStage} from '../../hooks/multiCache/useAddStage';
 import type {ProjectEditor} from '../../hooks/multiCache/useProject';
 import type {MultiCacheNavigation} from '../../navigation/tools/multiCacheScreens';
@@ -20,7 +21,8 @@ export function ProjectMenu({editor}: {editor: ProjectEditor}): ReactElement {
   const navigation = useNavigation<MultiCacheNavigation>();
   const [openSheet, setOpenSheet] = useState<'menu' | 'deletion' | null>(null);
   const addStage = useAddStage(editor);
-  const {project} = editor;
+  const {project, solution} = editor;
+  const shareGpxItem = useShareGpxItem(project, solution);
 
   const items: MenuItem[] = [
     {icon: MapPinPlus, title: t('multiCache.stages.add'), onPress: addStage},
@@ -30,6 +32,7 @@ export function ProjectMenu({editor}: {editor: ProjectEditor}): ReactElement {
       onPress: () =>
         navigation.navigate('MissingValues', {projectId: project.id}),
     },
+    shareGpxItem,
     {
       icon: Trash,
       title: t('multiCache.deletion.project'),
