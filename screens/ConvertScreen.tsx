@@ -24,7 +24,7 @@ export function ConvertScreen(): ReactElement {
     saveForm(fillForm(form.formatId, fix)),
   );
   const evaluation = useMemo(() => evaluateForm(form), [form]);
-  const {point} = evaluation;
+  const {point, errors} = evaluation;
   const formatResult =
     form.formatId === 'dm' ? formatDecimalDegrees : formatDegreesMinutes;
   const resultText = point && formatResult(point);
@@ -55,9 +55,10 @@ export function ConvertScreen(): ReactElement {
         onChange={changeForm}
         onUseLocation={requestFix}
       />
-      {point ? (
+      {point && (
         <ConversionResults point={point} inputFormatId={form.formatId} />
-      ) : (
+      )}
+      {!point && !errors.firstField && !errors.secondField && (
         <ConvertHintCard />
       )}
     </ScrollScreen>

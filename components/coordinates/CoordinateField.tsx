@@ -44,12 +44,14 @@ export function CoordinateField({
   }
 
   function getHint(): string | undefined {
-    if (!point || value === pointText) {
-      return undefined;
+    if (locationStatus) {
+      return t(
+        point ? 'coordinates.followsLocation' : 'coordinates.typeInstead',
+      );
     }
-    return locationStatus
-      ? t('coordinates.followsLocation')
-      : t('coordinates.readAs', {coordinate: pointText});
+    return point && value !== pointText
+      ? t('coordinates.readAs', {coordinate: pointText})
+      : undefined;
   }
 
   function pasteText(text: string): void {

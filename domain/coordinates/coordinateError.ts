@@ -8,6 +8,7 @@ export type CoordinateErrorCode =
   | 'url-without-coordinate'
   | 'contains-variables'
   | 'malformed-number'
+  | 'incomplete-coordinate'
   | 'mixed-notation'
   | 'missing-latitude'
   | 'missing-longitude'

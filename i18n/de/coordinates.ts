@@ -22,6 +22,7 @@ export const coordinates: Translation<typeof source> = {
   myLocationInto: 'Mein Standort: {{fieldLabel}}',
   pasteInto: 'Einfügen: {{fieldLabel}}',
   followsLocation: 'Folgt deinem Standort',
+  typeInstead: 'Du kannst hier auch eine Koordinate eingeben.',
   readAs: 'Gelesen als {{coordinate}}',
   chooseCandidate: 'Tippe auf die richtige',
   nothingToPaste: 'Keine Koordinate zum Einfügen. Kopiere zuerst eine.',
@@ -38,6 +39,8 @@ export const coordinates: Translation<typeof source> = {
       'Das ist noch eine Formel. Setze die fehlenden Ziffern ein oder löse sie mit Multi-Cache.',
     'malformed-number':
       'Eine Zahl hat mehrere Dezimalpunkte. Trenne Grad und Minuten mit einem Leerzeichen.',
+    'incomplete-coordinate':
+      'Die Koordinate ist unvollständig. Ergänze die letzten Ziffern.',
     'mixed-notation':
       'Breite und Länge haben verschiedene Formate. Fehlt eine Zahl?',
     'missing-latitude': 'Die Breite (N oder S) fehlt.',

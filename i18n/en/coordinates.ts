@@ -19,6 +19,7 @@ export const coordinates = {
   myLocationInto: 'My location: {{fieldLabel}}',
   pasteInto: 'Paste: {{fieldLabel}}',
   followsLocation: 'Follows your location',
+  typeInstead: 'You can also type a coordinate here.',
   readAs: 'Read as {{coordinate}}',
   chooseCandidate: 'Tap the one you mean',
   nothingToPaste: 'No coordinate to paste. Copy one first.',
@@ -35,6 +36,8 @@ export const coordinates = {
       'This is still a formula. Fill in the missing digits, or solve it with Multi-Cache.',
     'malformed-number':
       'A number has more than one decimal point. Separate degrees and minutes with a space.',
+    'incomplete-coordinate':
+      'The coordinate is incomplete. Add its last digits.',
     'mixed-notation':
       'Latitude and longitude are in different formats. Is a number missing?',
     'missing-latitude': 'The latitude (N or S) is missing.',

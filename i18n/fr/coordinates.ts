@@ -22,6 +22,7 @@ export const coordinates: Translation<typeof source> = {
   myLocationInto: 'Ma position\u00a0: {{fieldLabel}}',
   pasteInto: 'Coller\u00a0: {{fieldLabel}}',
   followsLocation: 'Suit votre position',
+  typeInstead: 'Vous pouvez aussi saisir des coordonnées ici.',
   readAs: 'Lu comme {{coordinate}}',
   chooseCandidate: 'Touchez celles qui conviennent',
   nothingToPaste: 'Rien à coller. Copiez d’abord des coordonnées.',
@@ -38,6 +39,8 @@ export const coordinates: Translation<typeof source> = {
       'C’est encore une formule. Complétez les chiffres ou résolvez-la avec Multi-cache.',
     'malformed-number':
       'Un nombre a plusieurs points décimaux. Séparez degrés et minutes par une espace.',
+    'incomplete-coordinate':
+      'Les coordonnées sont incomplètes. Ajoutez les derniers chiffres.',
     'mixed-notation':
       'La latitude et la longitude n’ont pas le même format. Manque-t-il un nombre\u00a0?',
     'missing-latitude': 'Il manque la latitude (N ou S).',

@@ -20,7 +20,7 @@ const MGRS_PATTERN = joinPatterns(
 );
 const METRE_DIGIT_COUNT = 5;
 
-/** `32T MT 65470 46619`. A reference names a square; it is read as its centre. */
+/** `32T MT 65474 46618`. A reference names a square; it is read as its centre. */
 export const mgrsFormat: CoordinateFormat = {
   fieldLayout: {kind: 'text'},
   formatPoint: formatMgrs,

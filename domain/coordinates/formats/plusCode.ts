@@ -15,7 +15,7 @@ const EDGE_OFFSET_DEG = 1e-10;
 
 const codec = new OpenLocationCode();
 
-/** `8FVC9GCV+R3X`. A code names an area; it is read as its centre. */
+/** `8FVC9GCV+R3V`. A code names an area; it is read as its centre. */
 export const plusCodeFormat: CoordinateFormat = {
   fieldLayout: {kind: 'text'},
   formatPoint: point => createSuccess(encodePlusCode(point)),

@@ -25,7 +25,7 @@ const UTM_PATTERN = joinPatterns(
 );
 const NORTHING_DIGIT_COUNT = 7;
 
-/** `32T E 465471 N 5246620`, with the latitude band, as listings write it. */
+/** `32T E 465474 N 5246619`, with the latitude band, as listings write it. */
 export const utmFormat: CoordinateFormat = {
   fieldLayout: {kind: 'text'},
   formatPoint: formatUtm,

@@ -48,12 +48,17 @@ const INVISIBLE =
 const POINT_WITHOUT_ZERO = /\.(?<=(?:^|-|[,;] ?)\.)(?=\d)/g;
 const SPECIAL_CHARACTER = /[`´º«»\u02b9-\uffff]/g;
 const DATUM_NAME = /\bWGS(?<!=WGS)[ -]?84\b/gi;
+/** Typed text rarely matches, and then skips every replacement. */
+const NEEDS_NORMALIZATION = /[^\w °'",.:;/+-]|''| {2}|WGS|\B\.\d/i;
 
 /**
  * Reduces the many ways to write the same symbol to one: `°`, `'`, `"`, `-` and
  * single spaces. Removes markup and invisible characters.
  */
 export function normalizeText(text: string): string {
+  if (!NEEDS_NORMALIZATION.test(text)) {
+    return text.trim();
+  }
   return removeMarkup(text)
     .replace(INVISIBLE, '')
     .replace(/−\s*/g, ' -')

@@ -6,7 +6,8 @@ import type {CoordinateFormatId, CoordinateMatch} from '../coordinateFormat';
 import type {LatLon} from '../types';
 
 interface DetectedCoordinate {
-  point: LatLon;
+  /** One point, or several if a sign is ambiguous. */
+  readings: LatLon[];
   formatId: CoordinateFormatId;
 }
 
@@ -18,25 +19,27 @@ const ROUNDING_TOLERANCE_M = 3;
 export function selectCoordinate(
   matches: CoordinateMatch[],
 ): Result<LatLon, CoordinateError> {
+  if (matches.length === 1) {
+    return matches[0].result;
+  }
   const definiteMatches = removeNestedMatches(
     matches.filter(match => !match.isTentative),
   );
   const coordinates = listDistinctCoordinates(definiteMatches);
-  const candidates = coordinates.map(({point}) => point);
+  const candidates = coordinates
+    .flatMap(({readings}) => readings)
+    .slice(0, MAX_CANDIDATE_COUNT);
+  if (coordinates.length > 1) {
+    return createFailure({code: 'multiple-coordinates', candidates});
+  }
   const error = findLongestError(definiteMatches);
   if (coordinates.length === 0) {
     return createFailure(
       error ?? findLongestError(matches) ?? {code: 'no-coordinate'},
     );
   }
-  if (coordinates.length > 1 || error?.candidates) {
-    return createFailure({
-      code: 'multiple-coordinates',
-      candidates: candidates.concat(error?.candidates ?? []),
-    });
-  }
   return error
-    ? createFailure({code: error.code, candidates})
+    ? createFailure({candidates, ...error})
     : createSuccess(candidates[0]);
 }
 
@@ -72,8 +75,9 @@ function listDistinctCoordinates(
 ): DetectedCoordinate[] {
   const coordinates: DetectedCoordinate[] = [];
   for (const {result, formatId} of matches) {
-    if (result.ok && coordinates.length < MAX_CANDIDATE_COUNT) {
-      const coordinate = {point: result.value, formatId};
+    const readings = result.ok ? [result.value] : result.error.candidates;
+    if (readings && coordinates.length < MAX_CANDIDATE_COUNT) {
+      const coordinate = {readings, formatId};
       if (!coordinates.some(other => isSameCoordinate(coordinate, other))) {
         coordinates.push(coordinate);
       }
@@ -88,7 +92,7 @@ function isSameCoordinate(
 ): boolean {
   const toleranceM =
     left.formatId === right.formatId ? 1 : ROUNDING_TOLERANCE_M;
-  return calculateDistance(left.point, right.point) < toleranceM;
+  return calculateDistance(left.readings[0], right.readings[0]) < toleranceM;
 }
 
 function findLongestError(

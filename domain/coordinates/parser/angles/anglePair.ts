@@ -8,7 +8,13 @@ import {assignHemispheres, assignLabels} from './assignMarkers';
 import type {PairGaps} from './assignMarkers';
 import {createAngle, evaluateMagnitude, evaluateSign} from './evaluateAngle';
 import type {Angle} from './evaluateAngle';
-import {getLastComponent, hasDegreeSign} from './magnitude';
+import {
+  countDecimals,
+  getLastComponent,
+  hasDegreeSign,
+  hasMinutes,
+  LISTING_DECIMAL_COUNT,
+} from './magnitude';
 import type {Magnitude} from './magnitude';
 import type {ScannedNumber} from './scanNumbers';
 
@@ -50,6 +56,9 @@ export function evaluateAnglePair(
   if (!firstAxis) {
     return createFailure({code: 'duplicate-axis'});
   }
+  if (isIncomplete(pair)) {
+    return createFailure({code: 'incomplete-coordinate'});
+  }
   if (hasMixedNotation(first.magnitude, second.magnitude)) {
     return createFailure({code: 'mixed-notation'});
   }
@@ -68,6 +77,27 @@ function findFirstAxis({first, second, labels}: AnglePair): Axis | null {
   ].filter(Boolean);
   const firstAxis = statedAxes[0] ?? 'lat';
   return statedAxes.every(axis => axis === firstAxis) ? firstAxis : null;
+}
+
+/** Whether the second angle stops before the decimals that the first one has. */
+function isIncomplete({first, second, gaps}: AnglePair): boolean {
+  const firstDecimalCount = countDecimals(first.magnitude);
+  const hasSuffix = gaps.after.leadingMarkers.length > 0;
+  if (
+    firstDecimalCount === 0 ||
+    countDecimals(second.magnitude) > 0 ||
+    hasSuffix
+  ) {
+    return false;
+  }
+  const endsAtDecimalPoint = /^[.,]$/.test(gaps.after.text);
+  const lacksComponent =
+    second.magnitude.components.length < first.magnitude.components.length;
+  const lacksThousandths =
+    hasMinutes(first.magnitude) &&
+    firstDecimalCount >= LISTING_DECIMAL_COUNT &&
+    !getLastComponent(second.magnitude).hasUnit;
+  return endsAtDecimalPoint || lacksComponent || lacksThousandths;
 }
 
 /**

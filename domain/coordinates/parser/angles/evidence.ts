@@ -7,6 +7,7 @@ import {
   hasAngleSyntax,
   hasDegreeSign,
   hasMinutes,
+  LISTING_DECIMAL_COUNT,
 } from './magnitude';
 import type {Magnitude} from './magnitude';
 import type {Gap} from './readGap';
@@ -21,7 +22,7 @@ const PRECISE_FRACTION = /^\d\d(?:[1-9]|\d\d)/;
 export function isRecognizableInProse(pair: AnglePair): boolean {
   const {first, second, labels, gaps} = pair;
   const magnitudes = [first.magnitude, second.magnitude];
-  if (isCutOff(pair)) {
+  if (hasStrayNumber(pair)) {
     return false;
   }
   if (first.hemisphere && second.hemisphere) {
@@ -31,7 +32,7 @@ export function isRecognizableInProse(pair: AnglePair): boolean {
     return false;
   }
   if (labels.first && labels.second) {
-    return true;
+    return magnitudes.some(hasAngleSyntax);
   }
   if (magnitudes.some(hasMinutes)) {
     return magnitudes.every(
@@ -62,14 +63,14 @@ function isDecimalPairRecognizable({first, second, gaps}: AnglePair): boolean {
 }
 
 /** Whether an adjacent number may belong to the pair: "N 46° 51.284 E 7° 38.9 07". */
-function isCutOff({first, second, gaps}: AnglePair): boolean {
+function hasStrayNumber({first, second, gaps}: AnglePair): boolean {
   if (!haveSameForm(first.magnitude, second.magnitude)) {
     return joinsNumbers(gaps.before) || joinsNumbers(gaps.after);
   }
   return (
     gaps.after.text === ' ' &&
     countDecimals(second.magnitude) <
-      Math.min(3, countDecimals(first.magnitude))
+      Math.min(LISTING_DECIMAL_COUNT, countDecimals(first.magnitude))
   );
 }
 

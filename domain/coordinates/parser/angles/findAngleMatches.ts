@@ -5,21 +5,36 @@ import {evaluateAnglePair, listAnglePairs} from './anglePair';
 import type {AnglePair} from './anglePair';
 import {isRecognizableInProse} from './evidence';
 import {isFormulaPair} from './formula';
-import {getLastComponent, getNotation, hasDegreeSign} from './magnitude';
+import {
+  getLastComponent,
+  getNotation,
+  hasAngleSyntax,
+  hasDegreeSign,
+} from './magnitude';
 import {matchSingleAngle} from './matchSingleAngle';
 import {isWholeInput} from './readGap';
 import {dropLeadingIntegers, splitPlainNumbers} from './regroupNumbers';
 import {scanNumbers} from './scanNumbers';
 import type {ScannedNumber} from './scanNumbers';
 
+/** "46,9" is one number or two; in "46,9,5" either comma can be the decimal one. */
+const AMBIGUOUS_COMMAS = /^\W{0,2}\d\d?,(?:\d\d?|[01]\d\d)(?:,\d+)?\W?$/;
 const CLOCK_TIMES = /^\d\d?:\d\d[^.a-z]*$/i;
 
 /** Finds the coordinates in `text` that are written as two angles. */
 export function findAngleMatches(text: string): CoordinateMatch[] {
+  if (AMBIGUOUS_COMMAS.test(text)) {
+    const result = createFailure({code: 'ambiguous-decimal-comma'});
+    return [{formatId: 'dd', start: 0, end: text.length, result}];
+  }
   const numbers = scanNumbers(splitPlainNumbers(text));
   const matches: CoordinateMatch[] = [];
   let index = 0;
   while (index < numbers.length) {
+    if (numbers.length > 2 && isPlainInteger(numbers[index])) {
+      index += 1;
+      continue;
+    }
     const pairs = findPairs(text, numbers[index], numbers[index + 1]);
     if (pairs.length > 0) {
       pairs.forEach(pair => matches.push(matchPair(text, pair)));
@@ -34,6 +49,15 @@ export function findAngleMatches(text: string): CoordinateMatch[] {
     }
   }
   return matches;
+}
+
+/** Such a number begins a coordinate only in a text of two numbers: "46, 9". */
+function isPlainInteger({before, magnitude, after}: ScannedNumber): boolean {
+  return (
+    !hasAngleSyntax(magnitude) &&
+    before.trailingMarkers.length === 0 &&
+    after.leadingMarkers.length === 0
+  );
 }
 
 function findPairs(

@@ -1,6 +1,6 @@
 import {matchFrom} from '../patterns';
 import type {AnglePair} from './anglePair';
-import {countDecimals} from './magnitude';
+import {countDecimals, LISTING_DECIMAL_COUNT} from './magnitude';
 import type {Magnitude} from './magnitude';
 
 /** What turns the digits before it into a formula, however many they are. */
@@ -34,8 +34,6 @@ const BLANKS = /^ ?[.,]? ?(?:\*|\.\.|--|[([{][ .]*[)\]}])|\*$/;
 /** 38.9E7' E, where the first E is no hemisphere. */
 const VARIABLE_AMONG_DIGITS = /[ .]?[A-Z](?:\.?\d|[°'"] ?[NSEWO]\b)/y;
 
-const COMPLETE_DECIMAL_COUNT = 3;
-
 /**
  * Whether variables or arithmetic continue `magnitude` in `text`, so that its
  * digits alone would be a wrong angle. `otherMagnitude` is that of its pair.
@@ -52,7 +50,7 @@ export function isFormula(
     matchFrom(pattern, text, magnitude.end) !== null;
   const isComplete =
     countDecimals(magnitude) >=
-    Math.max(COMPLETE_DECIMAL_COUNT, countDecimals(otherMagnitude));
+    Math.max(LISTING_DECIMAL_COUNT, countDecimals(otherMagnitude));
   return (
     FORMULA_CONTINUATIONS.some(isNext) ||
     (!isComplete && PLACEHOLDERS.some(isNext))

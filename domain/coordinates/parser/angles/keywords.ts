@@ -11,19 +11,19 @@ export interface Keyword {
 const KEYWORD_SPELLINGS: [Keyword, string][] = [
   [
     {kind: 'hemisphere', axis: 'lat', signs: [1]},
-    'n north nord norden nördlich nördliche nördlicher nördl',
+    'n north nord norden nördlich nördliche nördlicher nördl n.br',
   ],
   [
     {kind: 'hemisphere', axis: 'lat', signs: [-1]},
-    's south sud süd sued süden südlich südliche südlicher südl',
+    's south sud süd sued süden südlich südliche südlicher südl s.br',
   ],
   [
     {kind: 'hemisphere', axis: 'lon', signs: [1]},
-    'e east est ost osten östlich östliche östlicher östl',
+    'e east est ost osten östlich östliche östlicher östl ö ö.l',
   ],
   [
     {kind: 'hemisphere', axis: 'lon', signs: [-1]},
-    'w west ouest ovest westen westlich westliche westlicher westl',
+    'w west ouest ovest westen westlich westliche westlicher westl w.l',
   ],
   [{kind: 'hemisphere', axis: 'lon', signs: [1, -1]}, 'o'],
   [
@@ -46,5 +46,7 @@ export const KEYWORDS = new Map(
 /** Words and symbols that may stand between the two angles of a coordinate. */
 export const CONNECTORS = new Set([
   ...['and', 'und', 'et', 'de', 'by'],
+  // As in the German "46° n. Br., 7° ö. L.".
+  'br',
   ...Array.from(',;:./\\|·•&=+-~*°\'"()[]{}'),
 ]);

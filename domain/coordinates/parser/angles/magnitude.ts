@@ -18,6 +18,9 @@ export interface Magnitude {
   isMalformed: boolean;
 }
 
+/** Listings write minutes with this many decimals. */
+export const LISTING_DECIMAL_COUNT = 3;
+
 const NOTATIONS: AngleNotation[] = ['dd', 'dm', 'dms'];
 
 export function getNotation({components}: Magnitude): AngleNotation {

@@ -1,5 +1,4 @@
 import {createFailure} from '../../../result';
-import {MAX_DEGREES} from '../../axis';
 import type {CoordinateErrorCode} from '../../coordinateError';
 import type {CoordinateMatch} from '../../coordinateFormat';
 import {createAngle} from './evaluateAngle';
@@ -61,14 +60,5 @@ function findErrorCode(
   if (magnitude.isMalformed) {
     return marker ? 'malformed-number' : null;
   }
-  if (isIntegerPair(text)) {
-    return 'ambiguous-decimal-comma';
-  }
   return marker?.axis === 'lon' ? 'missing-latitude' : 'missing-longitude';
-}
-
-/** "46,9" is either the latitude 46.9 or the point 46, 9. */
-function isIntegerPair(text: string): boolean {
-  const match = /^[+-]?\d{1,2},(\d{1,3})$/.exec(text);
-  return match !== null && Number(match[1]) <= MAX_DEGREES.lon;
 }

@@ -30,7 +30,7 @@ const MAP_SERVICES: MapService[] = [
   {
     address: /google|waze\.com/i,
     readers: [
-      readPair(/!3d([\d.-]+)!4d([\d.-]+)(?!.*!3d)/),
+      readPair(/^.*!3d([\d.-]+)!4d([\d.-]+)/),
       ...['q', 'query', 'destination', 'daddr'].map(readParameter),
       readText(/\/(?:place|search)\/([^/?@]+)/),
       readText(/\/dir\/(?:[^/@]*\/){1,9}([^/?@=]+)\/?(?:$|[@?]|data=)/),
