@@ -1,6 +1,5 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {Coordinate, LatLon} from '../domain/coordinates/types';
 import type {MapMarker, MapScene} from '../domain/map/messages';
 import {useIsOnline} from './useIsOnline';
@@ -14,16 +13,18 @@ interface MapPoints {
   ownPosition: Coordinate | null;
 }
 
-/** Keeps a fitted pin and its label clear of the controls over the map. */
-const CONTROL_CLEARANCE = {top: 130, right: 90, bottom: 110, left: 50};
+/** Keeps markers clear of the controls. `top` is the room for a pin below the banners. */
+const CONTROL_CLEARANCE = {top: 60, right: 90, bottom: 90, left: 50};
 
 /** Combines the points with the settings and device state that the page needs. */
-export function useMapScene({secondPoint, ...points}: MapPoints): MapScene {
+export function useMapScene(
+  {secondPoint, ...points}: MapPoints,
+  topOverlayHeight: number,
+): MapScene {
   const {t} = useTranslation();
   const {mapResolution, showTrails} = useSettings();
   const {isDark} = useTheme();
   const isOnline = useIsOnline();
-  const topInset = useSafeAreaInsets().top;
 
   const secondMarker = useMemo(
     () =>
@@ -31,8 +32,11 @@ export function useMapScene({secondPoint, ...points}: MapPoints): MapScene {
     [secondPoint, t],
   );
   const padding = useMemo(
-    () => ({...CONTROL_CLEARANCE, top: topInset + CONTROL_CLEARANCE.top}),
-    [topInset],
+    () => ({
+      ...CONTROL_CLEARANCE,
+      top: topOverlayHeight + CONTROL_CLEARANCE.top,
+    }),
+    [topOverlayHeight],
   );
 
   return {

@@ -1,16 +1,18 @@
 import * as L from 'leaflet';
-
 import type {LatLon} from '../domain/coordinates/types';
 import {isInMercatorRange} from '../domain/map/mercator';
 import type {MapScene, MapStatus} from '../domain/map/messages';
 import {INITIAL_ZOOM} from '../domain/map/tileGrid';
 import {convertToLatLng, isMotionReduced} from './leafletMap';
 
+const MAX_PIN_HEIGHT_RATIO = 0.85;
+
 /** Keeps the scene's markers in view until the user moves the map. */
 export class Camera {
   isFollowing: boolean;
   private isZooming = false;
   private pendingZoomDelta = 0;
+  private pressedLatLng: L.LatLng | null = null;
 
   constructor(
     private readonly map: L.Map,
@@ -30,9 +32,13 @@ export class Camera {
   updateScene(scene: MapScene): void {
     const previousScene = this.scene;
     this.scene = scene;
-    if (scene.markers !== previousScene.markers) {
+    if (
+      scene.markers !== previousScene.markers ||
+      scene.padding !== previousScene.padding
+    ) {
       this.followMarkers();
-    } else if (scene.selectedIndex !== previousScene.selectedIndex) {
+    }
+    if (scene.selectedIndex !== previousScene.selectedIndex) {
       this.revealPoint(scene.markers[scene.selectedIndex].point);
     }
   }
@@ -44,6 +50,12 @@ export class Camera {
 
   stopFollowing(): void {
     this.isFollowing = false;
+  }
+
+  /** The app's sheet grows after a long press; the map moves only if it would cover `latLng`. */
+  keepPressedPointInView(latLng: L.LatLng): void {
+    this.stopFollowing();
+    this.pressedLatLng = latLng;
   }
 
   showPoints(points: readonly LatLon[]): void {
@@ -86,9 +98,41 @@ export class Camera {
     const bounds = this.getMarkerBounds();
     const options = this.getMoveOptions();
     if (isSinglePoint(bounds)) {
-      this.map.setView(bounds.getCenter(), singlePointZoom, options);
+      const zoom = Math.min(singlePointZoom, this.map.getMaxZoom());
+      this.map.setView(
+        this.getCenterForPin(bounds.getCenter(), zoom),
+        zoom,
+        options,
+      );
     } else {
       this.map.fitBounds(bounds, options);
+    }
+  }
+
+  /** `pin` itself, unless the banners on a small screen reach down to the centre. */
+  private getCenterForPin(pin: L.LatLng, zoom: number): L.LatLng {
+    const height = this.map.getSize().y;
+    const pinY = Math.min(
+      this.scene.padding.top,
+      height * MAX_PIN_HEIGHT_RATIO,
+    );
+    const offsetY = Math.max(0, pinY - height / 2);
+    return this.map.unproject(
+      this.map.project(pin, zoom).subtract([0, offsetY]),
+      zoom,
+    );
+  }
+
+  private handleResize(): void {
+    const {map, pressedLatLng} = this;
+    const previousBounds = map.getBounds();
+    map.invalidateSize({pan: this.isFollowing});
+    if (this.isFollowing) {
+      this.followMarkers();
+    } else if (pressedLatLng && previousBounds.contains(pressedLatLng)) {
+      map.panInside(pressedLatLng, {
+        paddingBottomRight: [0, this.scene.padding.bottom],
+      });
     }
   }
 
@@ -117,7 +161,8 @@ export class Camera {
   private getMoveOptions(): L.FitBoundsOptions {
     const {top, right, bottom, left} = this.scene.padding;
     return {
-      paddingTopLeft: [left, top],
+      // Leaflet needs room to remain between the top and bottom padding.
+      paddingTopLeft: [left, Math.min(top, this.map.getSize().y / 2)],
       paddingBottomRight: [right, bottom],
       // With `undefined`, Leaflet animates only moves shorter than the viewport.
       animate: isMotionReduced() ? false : undefined,
@@ -143,14 +188,7 @@ export class Camera {
       },
       options,
     );
-    window.addEventListener(
-      'resize',
-      () => {
-        map.invalidateSize({pan: this.isFollowing});
-        this.followMarkers();
-      },
-      options,
-    );
+    window.addEventListener('resize', () => this.handleResize(), options);
   }
 }
 

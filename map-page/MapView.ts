@@ -1,5 +1,4 @@
 import type * as L from 'leaflet';
-
 import {isInMercatorRange} from '../domain/map/mercator';
 import type {MapCommand, MapScene, MapStatus} from '../domain/map/messages';
 import {TILE_GRIDS} from '../domain/map/tileGrid';
@@ -110,8 +109,7 @@ export class MapView {
   private handleLongPress(latLng: L.LatLng): void {
     const point = convertToLatLon(latLng);
     if (isInMercatorRange(point)) {
-      // The app's sheet grows for the new point; the map must not move with it.
-      this.camera.stopFollowing();
+      this.camera.keepPressedPointInView(latLng);
       sendToApp({type: 'long-press', point});
     }
   }

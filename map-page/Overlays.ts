@@ -1,5 +1,4 @@
 import * as L from 'leaflet';
-
 import type {Coordinate, LatLon} from '../domain/coordinates/types';
 import {isInMercatorRange, unwrapLongitude} from '../domain/map/mercator';
 import type {MapMarker, MapScene} from '../domain/map/messages';
@@ -50,6 +49,8 @@ export class Overlays {
     selectedIndex: number,
   ): void {
     this.markerGroup.clearLayers();
+    // Among several markers, the pin's label would cover its neighbours.
+    const pinLabel = markers.length === 1 ? markers[0].label : undefined;
     markers.forEach(({point, label}, index) => {
       if (!isInMercatorRange(point)) {
         return;
@@ -57,7 +58,7 @@ export class Overlays {
       const options =
         index === selectedIndex
           ? {
-              icon: createPinIcon('main-pin', label),
+              icon: createPinIcon('main-pin', pinLabel),
               zIndexOffset: PIN_Z_INDEX_OFFSET,
             }
           : {icon: createMarkerIcon(label), interactive: Boolean(label)};

@@ -1,5 +1,4 @@
 import * as L from 'leaflet';
-
 import type {LatLon} from '../domain/coordinates/types';
 import type {Viewport} from '../domain/map/mapLayer';
 import {unwrapLongitude} from '../domain/map/mercator';
@@ -7,8 +6,8 @@ import {
   getWorldSizePx,
   getZoomForWorldSize,
   MIN_ZOOM,
-  type TileGrid,
 } from '../domain/map/tileGrid';
+import type {TileGrid} from '../domain/map/tileGrid';
 
 export function createLeafletMap(grid: TileGrid): L.Map {
   const isAnimated = !isMotionReduced();

@@ -1,7 +1,6 @@
 /** Entry point of the page: connects a `MapView` to the app's messages. */
 import 'leaflet/dist/leaflet.css';
 import './styles.css';
-
 import type {AppMessage} from '../domain/map/messages';
 import {sendToApp, subscribeToApp} from './bridge';
 import {MapView} from './MapView';

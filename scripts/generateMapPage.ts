@@ -1,9 +1,7 @@
 /** Bundles map-page/ and Leaflet into one self-contained HTML document. */
 import {mkdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
-
 import {buildSync} from 'esbuild';
-
 import {PROJECT_ROOT} from './lib/paths';
 
 const OUTPUT_PATH = path.join(PROJECT_ROOT, 'assets/generated/mapPage.ts');

@@ -7,6 +7,7 @@ import {useServices} from '../../hooks/useServices';
 import {useTheme} from '../../hooks/useTheme';
 import {AppText} from '../common/AppText';
 import {Touchable} from '../common/Touchable';
+import {MAX_SINGLE_LINE_FONT_SCALE} from './fontScale';
 
 const COPYRIGHT_URLS: Record<MapLayer, string> = {
   swiss: 'https://www.swisstopo.admin.ch/en/conditions-geodata',
@@ -28,7 +29,9 @@ export function AttributionLink({layer}: {layer: MapLayer}): ReactElement {
       }
       style={styles.target}>
       <View style={[styles.label, {backgroundColor: colors.card}]}>
-        <AppText variant="caption">
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={MAX_SINGLE_LINE_FONT_SCALE}>
           {t(`map.layers.${layer}.attribution`)}
         </AppText>
       </View>

@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useTheme} from '../../hooks/useTheme';
 import {MapPill} from './MapPill';
 
@@ -26,8 +26,21 @@ export function LoadingIndicator(): ReactElement | null {
     return null;
   }
   return (
-    <MapPill label={t(`map.notices.${phase}`)}>
-      <ActivityIndicator aria-hidden color={colors.accent} />
-    </MapPill>
+    <View style={[styles.container, phase === 'loading' && styles.floating]}>
+      <MapPill label={t(`map.notices.${phase}`)}>
+        <ActivityIndicator aria-hidden color={colors.accent} />
+      </MapPill>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: {pointerEvents: 'none'},
+  // Outside the overlay's measured height, so that a normal load never moves the map.
+  floating: {
+    position: 'absolute',
+    top: '100%',
+    width: '100%',
+    paddingTop: 8,
+  },
+});

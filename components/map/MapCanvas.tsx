@@ -17,12 +17,15 @@ import {ViewControls} from './ViewControls';
 
 interface MapCanvasProps extends PropsWithChildren {
   page: MapPage;
+  /** Receives the height that the top bar and the banners cover. */
+  onTopOverlayResize: (height: number) => void;
   onBack: () => void;
 }
 
 /** The map page with its controls. `children` are further banners. */
 export function MapCanvas({
   page: {status, sendCommand, hostProps},
+  onTopOverlayResize,
   onBack,
   children,
 }: MapCanvasProps): ReactElement {
@@ -57,7 +60,13 @@ export function MapCanvas({
           <ViewControls status={status} onCommand={sendCommand} />
         </View>
       )}
-      <View style={[styles.overlay, {top: Math.max(insets.top, 8) + 8}]}>
+      <View
+        onLayout={event => onTopOverlayResize(event.nativeEvent.layout.height)}
+        style={[
+          styles.overlay,
+          styles.topOverlay,
+          {paddingTop: Math.max(insets.top, 8) + 8},
+        ]}>
         <MapTopBar layer={status?.layer} onBack={onBack} />
         {children}
         <MapNoticeBanner
@@ -86,6 +95,7 @@ const styles = StyleSheet.create({
     gap: 8,
     pointerEvents: 'box-none',
   },
+  topOverlay: {top: 0},
   bottomOverlay: {
     bottom: RADII.sheet + CARD_GAP,
     flexDirection: 'row',

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {RADII} from '../../assets/theme';
 import {useTheme} from '../../hooks/useTheme';
 import {AppText} from '../common/AppText';
+import {MAX_SINGLE_LINE_FONT_SCALE} from './fontScale';
 
 /** A short `label` on an opaque background, after the graphic in `children`. */
 export function MapPill({
@@ -17,7 +18,10 @@ export function MapPill({
         {backgroundColor: colors.card, borderColor: colors.border},
       ]}>
       {children}
-      <AppText variant="label" color="secondaryText">
+      <AppText
+        variant="label"
+        maxFontSizeMultiplier={MAX_SINGLE_LINE_FONT_SCALE}
+        color="secondaryText">
         {label}
       </AppText>
     </View>

@@ -11,6 +11,7 @@ import {useCoordinateActions} from '../../hooks/useCoordinateActions';
 import {AppText} from '../common/AppText';
 import {Button} from '../common/Button';
 import {ButtonRow} from '../common/ButtonRow';
+import {MAX_SINGLE_LINE_FONT_SCALE} from './fontScale';
 
 /** A marker's coordinates with Copy, Share and Go. `children` stand beside the coordinates. */
 export function MarkerDetails({
@@ -26,11 +27,16 @@ export function MarkerDetails({
     <>
       <View style={styles.row}>
         <View style={styles.coordinates}>
-          <AppText variant="monoMedium">
+          <AppText
+            variant="monoMedium"
+            maxFontSizeMultiplier={MAX_SINGLE_LINE_FONT_SCALE}>
             {formatDegreesMinutesAxes(point).join('\n')}
           </AppText>
           {swissGridText.ok && (
-            <AppText variant="monoSmall" color="secondaryText">
+            <AppText
+              variant="monoSmall"
+              maxFontSizeMultiplier={MAX_SINGLE_LINE_FONT_SCALE}
+              color="secondaryText">
               {swissGridText.value}
             </AppText>
           )}

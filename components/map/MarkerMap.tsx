@@ -38,11 +38,15 @@ export function MarkerMap({
   const {haptics} = useServices();
   const [pressedMarker, setPressedMarker] = useState(markers[initialIndex]);
   const [secondPoint, setSecondPoint] = useState<LatLon | null>(null);
+  const [topOverlayHeight, setTopOverlayHeight] = useState(0);
   const selectedIndex = markers.includes(pressedMarker)
     ? markers.indexOf(pressedMarker)
     : initialIndex;
   const {point, label} = markers[selectedIndex];
   const isPointOnMap = isInMercatorRange(point);
+  const liveTitle = t(
+    ownPosition ? 'map.ownPosition' : 'map.lastKnownPosition',
+  );
 
   function selectMarker(index: number): void {
     setPressedMarker(markers[index]);
@@ -53,7 +57,10 @@ export function MarkerMap({
     setSecondPoint(pressedPoint);
   }
 
-  const scene = useMapScene({markers, selectedIndex, secondPoint, ownPosition});
+  const scene = useMapScene(
+    {markers, selectedIndex, secondPoint, ownPosition},
+    topOverlayHeight,
+  );
   const page = useMapPage(scene, {
     onLongPress: markSecondPoint,
     onMarkerPress: selectMarker,
@@ -62,7 +69,10 @@ export function MarkerMap({
   return (
     <View style={styles.screen}>
       {markers.some(marker => isInMercatorRange(marker.point)) ? (
-        <MapCanvas page={page} onBack={onBack}>
+        <MapCanvas
+          page={page}
+          onTopOverlayResize={setTopOverlayHeight}
+          onBack={onBack}>
           {locationNotice}
           {!isPointOnMap && <Banner message={t('map.polar.title')} />}
         </MapCanvas>
@@ -78,7 +88,7 @@ export function MarkerMap({
           />
         )}
         <MarkerHeader
-          title={isLive ? t('map.ownPosition') : label}
+          title={isLive ? liveTitle : label}
           index={selectedIndex}
           markerCount={markers.length}
           onSelect={selectMarker}

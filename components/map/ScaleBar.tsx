@@ -6,6 +6,7 @@ import {calculateScaleBar} from '../../domain/map/scaleBar';
 import {useSettings} from '../../hooks/useSettings';
 import {useTheme} from '../../hooks/useTheme';
 import {AppText} from '../common/AppText';
+import {MAX_SINGLE_LINE_FONT_SCALE} from './fontScale';
 
 export function ScaleBar({viewport}: {viewport: Viewport}): ReactElement {
   const {t} = useTranslation();
@@ -25,7 +26,11 @@ export function ScaleBar({viewport}: {viewport: Viewport}): ReactElement {
       aria-label={t('map.scale', {length: lengthText})}
       style={[styles.container, {backgroundColor: colors.card}]}>
       <View style={[styles.bar, {width: widthPx, borderColor: colors.text}]} />
-      <AppText variant="caption">{lengthText}</AppText>
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={MAX_SINGLE_LINE_FONT_SCALE}>
+        {lengthText}
+      </AppText>
     </View>
   );
 }

@@ -13,6 +13,7 @@ import {useSettings} from '../../hooks/useSettings';
 import {useTheme} from '../../hooks/useTheme';
 import {AppText} from '../common/AppText';
 import {IconButton} from '../common/IconButton';
+import {MAX_SINGLE_LINE_FONT_SCALE} from './fontScale';
 
 interface SecondPointRowProps {
   point: LatLon;
@@ -39,8 +40,16 @@ export function SecondPointRow({
           {t('map.secondPoint.title')}
         </AppText>
         <View style={styles.axes}>
-          <AppText variant="mono">{latText}</AppText>
-          <AppText variant="mono">{lonText}</AppText>
+          <AppText
+            variant="mono"
+            maxFontSizeMultiplier={MAX_SINGLE_LINE_FONT_SCALE}>
+            {latText}
+          </AppText>
+          <AppText
+            variant="mono"
+            maxFontSizeMultiplier={MAX_SINGLE_LINE_FONT_SCALE}>
+            {lonText}
+          </AppText>
         </View>
         <AppText variant="secondary" color="secondaryText">
           {t('map.secondPoint.offset', {

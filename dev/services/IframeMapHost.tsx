@@ -1,11 +1,5 @@
-import {
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  type CSSProperties,
-  type ReactElement,
-} from 'react';
-
+import {useEffect, useImperativeHandle, useRef} from 'react';
+import type {CSSProperties, ReactElement} from 'react';
 import type {MapHostProps} from '../../services/MapHost';
 
 /** The object that react-native-webview provides on the phone. */

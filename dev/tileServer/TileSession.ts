@@ -1,11 +1,7 @@
 import {EventEmitter} from 'node:events';
 import type {IncomingMessage, ServerResponse} from 'node:http';
-
-import {
-  MAX_TILE_ZOOMS,
-  type TileAddress,
-  type TileSourceId,
-} from '../../domain/map/tileSource';
+import {MAX_TILE_ZOOMS} from '../../domain/map/tileSource';
+import type {TileAddress, TileSourceId} from '../../domain/map/tileSource';
 import type {LoggedTileRequest, TileBehavior} from './protocol';
 import {getTilePng, getWhitePng} from './tileImages';
 

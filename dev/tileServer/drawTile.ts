@@ -1,10 +1,6 @@
 import type {TileSourceId} from '../../domain/map/tileSource';
-import {
-  sampleField,
-  traceArea,
-  traceIsoline,
-  type Square,
-} from './marchingSquares';
+import {sampleField, traceArea, traceIsoline} from './marchingSquares';
+import type {Square} from './marchingSquares';
 import * as terrain from './terrain';
 
 interface BaseMapStyle {

@@ -1,9 +1,11 @@
 import {once} from 'node:events';
-import {createServer, type RequestListener, type Server} from 'node:http';
+import {createServer} from 'node:http';
+import type {RequestListener, Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
-
-import {TILE_SOURCE_IDS, type TileSourceId} from '../../domain/map/tileSource';
-import {TILE_BEHAVIORS, type TileServerAddress} from './protocol';
+import {TILE_SOURCE_IDS} from '../../domain/map/tileSource';
+import type {TileSourceId} from '../../domain/map/tileSource';
+import {TILE_BEHAVIORS} from './protocol';
+import type {TileServerAddress} from './protocol';
 import {TileSession} from './TileSession';
 
 export interface TileServer {

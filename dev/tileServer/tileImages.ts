@@ -1,10 +1,6 @@
 import {Resvg} from '@resvg/resvg-js';
-
-import {
-  TILE_IMAGE_SIZE_PX,
-  type TileAddress,
-  type TileSourceId,
-} from '../../domain/map/tileSource';
+import {TILE_IMAGE_SIZE_PX} from '../../domain/map/tileSource';
+import type {TileAddress, TileSourceId} from '../../domain/map/tileSource';
 import {drawTile} from './drawTile';
 import type {Square} from './marchingSquares';
 import {TERRAIN_PERIOD} from './terrain';

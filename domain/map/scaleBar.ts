@@ -1,4 +1,6 @@
-import {convertFromMetres, type LengthUnit} from '../geodesy/units';
+import {LARGE_UNITS} from '../geodesy/format';
+import {convertFromMetres} from '../geodesy/units';
+import type {LengthUnit} from '../geodesy/units';
 import type {Viewport} from './mapLayer';
 import type {MapResolution} from './mapResolution';
 import {getMetresPerPixel} from './mercator';
@@ -7,16 +9,11 @@ import {getWorldSizePx, TILE_GRIDS} from './tileGrid';
 export interface ScaleBar {
   /** 1, 2 or 5 times a power of ten, in `unit`. */
   length: number;
-  unit: LengthUnit | 'km' | 'mi';
+  unit: string;
   widthPx: number;
 }
 
 const MAX_WIDTH_PX = 120;
-
-const LARGE_UNITS = {
-  m: {unit: 'km', size: 1000},
-  ft: {unit: 'mi', size: 5280},
-} as const;
 
 /** Returns the longest round length that spans at most 120 px at the centre. */
 export function calculateScaleBar(
@@ -29,11 +26,11 @@ export function calculateScaleBar(
   const maxLength = convertFromMetres(maxLengthM, lengthUnit);
   const largeUnit = LARGE_UNITS[lengthUnit];
   return maxLength >= largeUnit.size
-    ? createScaleBar(maxLength / largeUnit.size, largeUnit.unit)
+    ? createScaleBar(maxLength / largeUnit.size, largeUnit.symbol)
     : createScaleBar(maxLength, lengthUnit);
 }
 
-function createScaleBar(maxLength: number, unit: ScaleBar['unit']): ScaleBar {
+function createScaleBar(maxLength: number, unit: string): ScaleBar {
   const magnitude = 10 ** Math.floor(Math.log10(maxLength));
   const factor = [5, 2].find(value => value * magnitude <= maxLength) ?? 1;
   const length = factor * magnitude;

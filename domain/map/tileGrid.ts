@@ -1,9 +1,6 @@
 import type {MapResolution} from './mapResolution';
-import {
-  MAX_TILE_ZOOMS,
-  TILE_IMAGE_SIZE_PX,
-  type TileSourceId,
-} from './tileSource';
+import {MAX_TILE_ZOOMS, TILE_IMAGE_SIZE_PX} from './tileSource';
+import type {TileSourceId} from './tileSource';
 
 export interface TileGrid {
   /** Displayed size of a tile in CSS pixels. */

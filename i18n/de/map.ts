@@ -22,6 +22,7 @@ export const map: Translation<typeof source> = {
   recenter: 'Zentrieren',
   scale: 'Maßstab: {{length}}',
   ownPosition: 'Dein Standort',
+  lastKnownPosition: 'Letzter bekannter Standort',
   markerPosition: 'Punkt {{position}} von {{total}}',
   previousMarker: 'Vorheriger Punkt',
   nextMarker: 'Nächster Punkt',
@@ -43,7 +44,7 @@ export const map: Translation<typeof source> = {
     'osm-rate-limited':
       'OpenStreetMap ist ausgelastet. Gleich folgt ein neuer Versuch.',
     'osm-unavailable': 'Die Karte konnte nicht geladen werden',
-    'swiss-unavailable': 'Landeskarte nicht verfügbar, du siehst OSM',
+    'swiss-unavailable': 'Landeskarte nicht verfügbar',
     'trails-unavailable': 'Wanderwege konnten nicht geladen werden',
     'tiles-missing': 'Teile der Karte fehlen',
   },

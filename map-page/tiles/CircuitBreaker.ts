@@ -2,9 +2,8 @@ import {
   getBackoffDelayMs,
   isProbeDue,
   requestRetry,
-  type RetryTrigger,
-  type SourceFailure,
 } from '../../domain/map/sourceFailure';
+import type {RetryTrigger, SourceFailure} from '../../domain/map/sourceFailure';
 import type {TileFailureReason, TileOutcome} from '../../domain/map/tileState';
 import type {TileRequest} from './loadTileImage';
 

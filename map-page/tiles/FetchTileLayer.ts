@@ -1,5 +1,4 @@
 import * as L from 'leaflet';
-
 import {TILE_IMAGE_SIZE_PX} from '../../domain/map/tileSource';
 import type {TileOutcome, TileState} from '../../domain/map/tileState';
 import type {TileRequest} from './loadTileImage';

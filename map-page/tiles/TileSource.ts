@@ -1,18 +1,15 @@
 import * as L from 'leaflet';
-
 import type {RetryTrigger, SourceFailure} from '../../domain/map/sourceFailure';
-import {getMaxNativeZoom, type TileGrid} from '../../domain/map/tileGrid';
+import {getMaxNativeZoom} from '../../domain/map/tileGrid';
+import type {TileGrid} from '../../domain/map/tileGrid';
 import type {TileSourceId} from '../../domain/map/tileSource';
-import {
-  detectSourceFailure,
-  getTileProgress,
-  type TileOutcome,
-  type TileState,
-} from '../../domain/map/tileState';
+import {detectSourceFailure, getTileProgress} from '../../domain/map/tileState';
+import type {TileOutcome, TileState} from '../../domain/map/tileState';
 import type {TileConfig} from '../../services/TileConfig';
 import {CircuitBreaker} from './CircuitBreaker';
 import {FetchTileLayer} from './FetchTileLayer';
-import {loadTileImage, type TileRequest} from './loadTileImage';
+import {loadTileImage} from './loadTileImage';
+import type {TileRequest} from './loadTileImage';
 import {TileUrlResolver} from './TileUrlResolver';
 
 export interface TileContext {

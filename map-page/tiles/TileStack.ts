@@ -1,17 +1,17 @@
 import type * as L from 'leaflet';
-
 import {
   isSwissViewport,
   MAP_LAYERS,
   selectMapLayer,
-  type MapLayer,
 } from '../../domain/map/mapLayer';
+import type {MapLayer} from '../../domain/map/mapLayer';
 import type {MapScene, MapStatus} from '../../domain/map/messages';
 import type {RetryTrigger} from '../../domain/map/sourceFailure';
 import type {TileSourceId} from '../../domain/map/tileSource';
 import {getTileProgress} from '../../domain/map/tileState';
 import {getViewport} from '../leafletMap';
-import {TileSource, type TileContext} from './TileSource';
+import {TileSource} from './TileSource';
+import type {TileContext} from './TileSource';
 
 const Z_INDEXES = {previousLayer: 1, selectedLayer: 2, trails: 3};
 

@@ -1,7 +1,8 @@
 import * as L from 'leaflet';
-
-import {getMaxNativeZoom, type TileGrid} from '../../domain/map/tileGrid';
-import {formatTileUrl, type TileSourceId} from '../../domain/map/tileSource';
+import {getMaxNativeZoom} from '../../domain/map/tileGrid';
+import type {TileGrid} from '../../domain/map/tileGrid';
+import {formatTileUrl} from '../../domain/map/tileSource';
+import type {TileSourceId} from '../../domain/map/tileSource';
 
 /** Maps positions in the view of `map` to the tile URLs of one source. */
 export class TileUrlResolver {

@@ -2,8 +2,8 @@ import {
   classifyErrorStatus,
   isWhiteImage,
   MAX_BLANK_TILE_BYTE_COUNT,
-  type TileOutcome,
 } from '../../domain/map/tileState';
+import type {TileOutcome} from '../../domain/map/tileState';
 
 export interface TileRequest {
   url: string;

@@ -1,7 +1,6 @@
 import {act, render, screen} from '@testing-library/react-native';
 import {createRef} from 'react';
 import {WebView} from 'react-native-webview';
-
 import type {MapHostHandle} from '../MapHost';
 import {WebViewMapHost} from './WebViewMapHost';
 

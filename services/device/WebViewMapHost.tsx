@@ -1,7 +1,7 @@
-import {useImperativeHandle, useRef, useState, type ReactElement} from 'react';
+import {useImperativeHandle, useRef, useState} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {WebView} from 'react-native-webview';
-
 import {displayName, supportUrl} from '../../app.json';
 import {version} from '../../package.json';
 import type {MapHostProps} from '../MapHost';

@@ -1,4 +1,5 @@
-import {PUBLIC_TILE_URL_TEMPLATES, type TileConfig} from '../TileConfig';
+import {PUBLIC_TILE_URL_TEMPLATES} from '../TileConfig';
+import type {TileConfig} from '../TileConfig';
 
 export const deviceTileConfig: TileConfig = {
   urlTemplates: PUBLIC_TILE_URL_TEMPLATES,

@@ -3,6 +3,7 @@ import {
   expectPinAt,
   getLoadedTiles,
   getMapFrame,
+  getPin,
   openMap,
   waitForTiles,
 } from './mapPage';
@@ -59,6 +60,28 @@ test('restores the view after the page has restarted', async ({page}) => {
 
   await waitForTiles(page, 'swiss');
   await expectPinAt(page, {x: 120, y: 180});
+});
+
+test('keeps the pin below the banners on a small screen', async ({page}) => {
+  await page.setViewportSize({width: 320, height: 640});
+
+  await openMap(page, {network: 'offline', fix: 'stale'});
+
+  const retryBox = await page
+    .getByRole('button', {name: 'Retry'})
+    .boundingBox();
+  await expect
+    .poll(async () => (await getPin(page).boundingBox())?.y)
+    .toBeGreaterThan(retryBox.y + retryBox.height);
+});
+
+test('keeps a point marked just above the sheet in view', async ({page}) => {
+  await openMap(page);
+
+  await page.mouse.click(240, 620, {button: 'right'});
+
+  await page.getByRole('button', {name: 'Copy marked point'}).waitFor();
+  await expect(getMapFrame(page).getByText('Marked point')).toBeInViewport();
 });
 
 test.describe('on a touch screen', () => {
