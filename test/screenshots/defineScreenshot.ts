@@ -61,6 +61,8 @@ async function applyVariant(
 ) {
   await page.setViewportSize({width, height});
   await page.emulateMedia({colorScheme});
+  // react-native-web misses the media event if a render precedes it.
+  await page.waitForFunction(() => new Promise(requestAnimationFrame));
   await changePreviewOptions(page, {locale: language});
   if (fontScale) {
     await page.evaluate(applyFontScale, fontScale);
