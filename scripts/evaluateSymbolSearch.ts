@@ -25,28 +25,34 @@ const GROUP_FILTERS: Record<string, (table: TableDrawings) => boolean> = {
   uncommon: table => !COMMON_TABLE_IDS.has(table.tableId),
 };
 
-function formatAccuracy(trials: Trial[], maxRank: number): string {
-  return `${(100 * measureAccuracy(trials, maxRank)).toFixed(1)}%`;
+function formatRow(label: string, singles: Trial[], triples: Trial[]): string {
+  const tableCount = new Set(singles.map(({table}) => table)).size;
+  const percentages = [
+    measureAccuracy(singles, 1),
+    measureAccuracy(singles, 5),
+    measureAccuracy(triples, 1),
+    measureAccuracy(triples, 5),
+    singles.filter(trial => trial.hasExpectedSymbols).length / singles.length,
+  ].map(fraction => `${(100 * fraction).toFixed(1)}%`);
+  return `| ${[label, tableCount, ...percentages].join(' | ')} |`;
 }
 
 function printReport(splitName: string): void {
   const tables = getRequired(SPLITS, splitName);
-  const trialsBySetSize = [runTrials(tables, 1), runTrials(tables, 3)];
+  const singles = runTrials(tables, 1);
+  const triples = runTrials(tables, 3);
 
   function printRow(label: string, rowTables: TableDrawings[]): void {
-    const cells = trialsBySetSize
-      .map(trials => trials.filter(({table}) => rowTables.includes(table)))
-      .flatMap(trials => [
-        formatAccuracy(trials, 1),
-        formatAccuracy(trials, 5),
-      ]);
-    console.log(`| ${[label, rowTables.length, ...cells].join(' | ')} |`);
+    const isInRow = ({table}: Trial): boolean => rowTables.includes(table);
+    console.log(
+      formatRow(label, singles.filter(isInRow), triples.filter(isInRow)),
+    );
   }
 
   console.log(
-    `\n| ${splitName} | Tables | One: first | One: top five | Three: first | Three: top five |`,
+    `\n| ${splitName} | Tables | One: first | One: top five | Three: first | Three: top five | Right symbol |`,
   );
-  console.log('|---|--:|--:|--:|--:|--:|');
+  console.log('|---|--:|--:|--:|--:|--:|--:|');
   for (const [groupName, isInGroup] of Object.entries(GROUP_FILTERS)) {
     printRow(groupName, tables.filter(isInGroup));
   }

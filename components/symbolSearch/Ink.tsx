@@ -1,7 +1,7 @@
 import {memo} from 'react';
 import type {ReactElement} from 'react';
 import {G, Path} from 'react-native-svg';
-import {isTap} from '../../domain/symbolSearch/dots';
+import {isTap} from '../../domain/symbolSearch/interpretations';
 import type {Drawing, Stroke} from '../../domain/symbolSearch/drawing';
 
 interface InkProps {

@@ -1,7 +1,7 @@
 import {COMMON_TABLE_IDS} from './commonTables';
 import {describeDrawing} from './describeDrawing';
 import type {ShapeDescriptor} from './describeDrawing';
-import {listInterpretations} from './dots';
+import {listInterpretations} from './interpretations';
 import {hasStrokes} from './drawing';
 import type {Drawing} from './drawing';
 import {loadShapeIndex} from './shapeIndex';

@@ -23,6 +23,9 @@ const MAX_INK_BRIGHTNESS = 160;
 /** The part of its bounding square that a dot fills; a disc fills 0.79. */
 const MIN_DOT_COVERAGE = 0.6;
 
+/** The part of its bounding box that a horizontal or vertical bar fills. */
+const MIN_BAR_COVERAGE = 0.87;
+
 /** In glyph units. Ink that holds a disc of this radius is an area, not a line. */
 const MIN_AREA_RADIUS = 7;
 
@@ -58,9 +61,29 @@ function isDot(component: PixelSet): boolean {
   );
 }
 
+function isBar(component: PixelSet): boolean {
+  const {width, height} = measureComponent(component);
+  return component.size >= MIN_BAR_COVERAGE * (width + 1) * (height + 1);
+}
+
 function traceCenterLines(component: PixelSet): Stroke[] {
-  const strokes = isDot(component) ? [] : traceCurves(findSkeleton(component));
-  return strokes.length > 0 ? strokes : [[measureComponent(component).center]];
+  const {center, width, height} = measureComponent(component);
+  if (isDot(component)) {
+    return [[center]];
+  }
+  // Thinning would shorten a bar by its thickness.
+  if (isBar(component)) {
+    const [offsetX, offsetY] =
+      width > height ? [width / 2, 0] : [0, height / 2];
+    return [
+      [
+        {x: center.x - offsetX, y: center.y - offsetY},
+        {x: center.x + offsetX, y: center.y + offsetY},
+      ],
+    ];
+  }
+  const strokes = traceCurves(findSkeleton(component));
+  return strokes.length > 0 ? strokes : [[center]];
 }
 
 /**

@@ -1,3 +1,5 @@
+import {loadCodeTable} from '../../assets/code-tables/loader';
+import type {Drawing} from '../../domain/symbolSearch/drawing';
 import {rankTables} from '../../domain/symbolSearch/rankTables';
 import {
   createRandomGenerator,
@@ -22,6 +24,13 @@ export interface Trial {
   table: TableDrawings;
   /** The position of the table in the ranking, counted from 1. */
   rank: number;
+  /** Whether the table's closest symbols are the ones that were drawn. */
+  hasExpectedSymbols: boolean;
+}
+
+interface LabeledDrawing {
+  symbolId: string;
+  drawing: Drawing;
 }
 
 function listCombinations<Item>(items: Item[], size: number): Item[][] {
@@ -36,23 +45,32 @@ function listCombinations<Item>(items: Item[], size: number): Item[][] {
   );
 }
 
+function runTrial(table: TableDrawings, samples: LabeledDrawing[]): Trial {
+  const matches = rankTables(samples.map(({drawing}) => drawing));
+  const matchIndex = matches.findIndex(
+    ({tableId}) => tableId === table.tableId,
+  );
+  const {symbols} = loadCodeTable(table.tableId);
+  const hasExpectedSymbols = matches[matchIndex].symbolIndices.every(
+    (symbolIndex, index) => symbols[symbolIndex].id === samples[index].symbolId,
+  );
+  return {table, rank: matchIndex + 1, hasExpectedSymbols};
+}
+
 /** Ranks every combination of `setSize` distorted drawings of each table. */
 export function runTrials(tables: TableDrawings[], setSize: number): Trial[] {
   const getRandom = createRandomGenerator(SEED);
   const trials: Trial[] = [];
   for (const table of tables) {
     for (let repetition = 0; repetition < REPETITION_COUNT; repetition++) {
-      const drawings = Object.values(table.drawings).map(pathData =>
-        simulateFinger(parseDrawing(pathData), getRandom),
+      const samples = Object.entries(table.drawings).map(
+        ([symbolId, pathData]) => ({
+          symbolId,
+          drawing: simulateFinger(parseDrawing(pathData), getRandom),
+        }),
       );
-      for (const combination of listCombinations(drawings, setSize)) {
-        const index = rankTables(combination).findIndex(
-          match => match.tableId === table.tableId,
-        );
-        if (index === -1) {
-          throw new Error(`tableId "${table.tableId}" has no descriptors.`);
-        }
-        trials.push({table, rank: index + 1});
+      for (const combination of listCombinations(samples, setSize)) {
+        trials.push(runTrial(table, combination));
       }
     }
   }

@@ -15,6 +15,9 @@ const MAX_RING_SIZE = 0.35;
 const MIN_RING_LENGTH_RATIO = 2.2;
 const MIN_RING_ASPECT_RATIO = 0.5;
 
+/** A narrower drawing may be a row or a column that was drawn at a slant. */
+const MAX_ROW_ASPECT_RATIO = 0.2;
+
 export function isTap(stroke: Stroke): boolean {
   return measureBounds(stroke).size < MAX_TAP_SIZE;
 }
@@ -31,22 +34,37 @@ function convertToDot(stroke: Stroke): Stroke {
   return [measureBounds(stroke).center];
 }
 
+/** Projects a narrow `drawing` onto its horizontal or vertical axis. */
+function alignToAxis(drawing: Drawing): Drawing {
+  const {center, width, height, size} = measureBounds(drawing.flat());
+  if (Math.min(width, height) >= MAX_ROW_ASPECT_RATIO * size) {
+    return drawing;
+  }
+  return drawing.map(stroke =>
+    stroke.map(({x, y}) =>
+      width > height ? {x, y: center.y} : {x: center.x, y},
+    ),
+  );
+}
+
 /**
- * Returns `drawing` with its taps as dots. People also draw a dot as a small
- * ring, scribble or tick: a second interpretation reads those as dots too.
+ * Returns `drawing` with its taps as dots and, if it differs, an idealized
+ * copy: small rings, scribbles and ticks are dots too, and a row is level.
  */
 export function listInterpretations(drawing: Drawing): Drawing[] {
   const size = Math.max(measureBounds(drawing.flat()).size, MIN_REFERENCE_SIZE);
-  const literalDrawing = drawing.map(stroke =>
+  const literal = drawing.map(stroke =>
     isTap(stroke) ? convertToDot(stroke) : stroke,
   );
-  const isAmbiguous = (stroke: Stroke): boolean =>
-    stroke.length > 1 && isPossibleDot(stroke, size);
-  if (!literalDrawing.some(isAmbiguous)) {
-    return [literalDrawing];
-  }
-  const dottedDrawing = literalDrawing.map(stroke =>
-    isAmbiguous(stroke) ? convertToDot(stroke) : stroke,
+  const idealized = alignToAxis(
+    literal.map(stroke =>
+      !isTap(stroke) && isPossibleDot(stroke, size)
+        ? convertToDot(stroke)
+        : stroke,
+    ),
   );
-  return [literalDrawing, dottedDrawing];
+  const isUnchanged = idealized.every(
+    (stroke, index) => stroke === literal[index],
+  );
+  return isUnchanged ? [literal] : [literal, idealized];
 }
