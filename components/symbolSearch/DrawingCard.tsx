@@ -47,7 +47,7 @@ export function DrawingCard({state, dispatch}: DrawingCardProps): ReactElement {
             />
           ))}
         </View>
-        <View style={styles.flexible}>
+        <View style={styles.pad}>
           <DrawingPad
             drawing={activeDrawing}
             placeholder={
@@ -74,7 +74,7 @@ export function DrawingCard({state, dispatch}: DrawingCardProps): ReactElement {
           isDisabled={!hasStrokes(activeDrawing)}
           onPress={() => dispatch({type: 'clearSlot'})}
         />
-        <View style={styles.flexible}>
+        <View style={styles.nextButton}>
           <Button
             icon={Plus}
             label={t('symbolSearch.next')}
@@ -92,6 +92,7 @@ const styles = StyleSheet.create({
   card: {padding: 12},
   row: {flexDirection: 'row', gap: 8},
   slots: {gap: 8},
-  buttons: {alignItems: 'center'},
-  flexible: {flex: 1},
+  pad: {flex: 1},
+  buttons: {flexWrap: 'wrap', alignItems: 'center'},
+  nextButton: {flexGrow: 1, maxWidth: '100%'},
 });

@@ -22,6 +22,9 @@ interface DrawingPadProps {
 
 const LINE_WIDTH = 7;
 
+/** The pad does not grow with the text. */
+const MAX_PLACEHOLDER_FONT_SCALE = 1.5;
+
 export function DrawingPad({
   drawing,
   placeholder,
@@ -57,7 +60,11 @@ export function DrawingPad({
         {drawing.length === 0 && !activeStroke && (
           <View style={[styles.layer, styles.placeholder]}>
             <Icon icon={PencilLine} size={32} />
-            <AppText variant="secondary" color="secondaryText" isCentered>
+            <AppText
+              variant="secondary"
+              color="secondaryText"
+              isCentered
+              maxFontSizeMultiplier={MAX_PLACEHOLDER_FONT_SCALE}>
               {placeholder}
             </AppText>
           </View>

@@ -3,10 +3,10 @@ import type {Translation} from '../types';
 
 export const symbolSearch: Translation<typeof source> = {
   title: 'Symbol zeichnen',
-  subtitle: 'Finde heraus, welcher Code es ist',
+  subtitle: 'Welcher Code ist das?',
   pad: 'Zeichenfläche',
   firstPlaceholder: 'Zeichne hier ein Symbol',
-  nextPlaceholder: 'Zeichne noch ein Symbol aus demselben Code',
+  nextPlaceholder: 'Zeichne noch ein Symbol des Codes',
   symbols: 'Deine Symbole',
   emptySymbol: 'Symbol {{position}}, leer',
   drawnSymbol_one: 'Symbol {{position}}, {{count}} Strich',
@@ -23,10 +23,10 @@ export const symbolSearch: Translation<typeof source> = {
   },
   rankingQuality: {
     close: 'Beste Treffer',
-    ambiguous: 'Viele Tabellen passen. Versuche ein anderes Symbol.',
+    ambiguous: 'Viele Treffer. Versuche ein anderes Symbol.',
     weak: 'Kein guter Treffer. Diese sind am ähnlichsten.',
   },
-  match: '{{name}}, sieht aus wie {{readings}}',
+  readsAs: 'steht für',
   bestMatch: 'Bester Treffer: {{name}}',
   colorCodes: {
     title: 'Besteht der Code aus Farben?',

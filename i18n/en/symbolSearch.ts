@@ -3,7 +3,7 @@ export const symbolSearch = {
   subtitle: 'Find out which code it is',
   pad: 'Drawing area',
   firstPlaceholder: 'Draw one symbol here',
-  nextPlaceholder: 'Draw another symbol of the same code',
+  nextPlaceholder: 'Draw another symbol of this code',
   symbols: 'Your symbols',
   emptySymbol: 'Symbol {{position}}, empty',
   drawnSymbol_one: 'Symbol {{position}}, {{count}} stroke',
@@ -23,7 +23,7 @@ export const symbolSearch = {
     ambiguous: 'Many tables fit. Try another symbol.',
     weak: 'No close match. These come nearest.',
   },
-  match: '{{name}}, looks like {{readings}}',
+  readsAs: 'reads as',
   bestMatch: 'Best match: {{name}}',
   colorCodes: {
     title: 'Is it a code of colours?',

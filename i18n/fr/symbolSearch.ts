@@ -6,7 +6,7 @@ export const symbolSearch: Translation<typeof source> = {
   subtitle: 'Trouvez de quel code il s’agit',
   pad: 'Zone de dessin',
   firstPlaceholder: 'Dessinez un symbole ici',
-  nextPlaceholder: 'Dessinez un autre symbole du même code',
+  nextPlaceholder: 'Dessinez un autre symbole du code',
   symbols: 'Vos symboles',
   emptySymbol: 'Symbole {{position}}, vide',
   drawnSymbol_one: 'Symbole {{position}}, {{count}} trait',
@@ -27,7 +27,7 @@ export const symbolSearch: Translation<typeof source> = {
     ambiguous: 'Plusieurs tables conviennent. Essayez un autre symbole.',
     weak: 'Rien de très ressemblant. Voici les plus proches.',
   },
-  match: '{{name}}, ressemble à {{readings}}',
+  readsAs: 'se lit',
   bestMatch: 'Meilleur résultat\u00a0: {{name}}',
   colorCodes: {
     title: 'Le code est fait de couleurs\u00a0?',
