@@ -113,6 +113,7 @@ const styles = StyleSheet.create({
   searchRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     gap: 8,
     paddingHorizontal: SCREEN_MARGIN,
   },

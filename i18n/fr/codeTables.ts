@@ -44,7 +44,7 @@ export const codeTables: Translation<typeof source> = {
   numberSign: 'Signe numérique',
   letterSign: 'Signe alphabétique',
   decode: {
-    placeholder: 'Touchez les symboles dans l’ordre de lecture.',
+    placeholder: 'Touchez les symboles dans l’ordre.',
     readingSeparator: ' ou ',
     useReading: 'Lire le dernier symbole comme {{reading}}',
     keyMode: 'Lire les symboles comme',

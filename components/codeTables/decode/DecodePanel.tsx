@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {CARD_GAP, SCREEN_MARGIN} from '../../../assets/theme';
@@ -9,6 +10,9 @@ import {DecodedOutput} from './DecodedOutput';
 import {EditKeys} from './EditKeys';
 import {SymbolKeyboard} from './SymbolKeyboard';
 
+/** In a lower key area, notes above the keys would push every key out of view. */
+const MIN_HEIGHT_FOR_LEADING_NOTES = 200;
+
 /** The symbol keys, which scroll between the fixed output and the fixed edit keys. */
 export function DecodePanel({
   table,
@@ -17,6 +21,7 @@ export function DecodePanel({
   credit,
 }: ModePanelProps): ReactElement {
   const editor = useDecodedMessage(table);
+  const [hasLeadingNotes, setHasLeadingNotes] = useState(true);
   return (
     <>
       <Card style={styles.outputCard}>
@@ -27,13 +32,18 @@ export function DecodePanel({
           onReplaceLast={editor.replaceLastKeyPress}
         />
       </Card>
-      <ScrollView contentContainerStyle={styles.keys}>
-        <TableNotes table={table} />
+      <ScrollView
+        onLayout={({nativeEvent: {layout}}) =>
+          setHasLeadingNotes(layout.height >= MIN_HEIGHT_FOR_LEADING_NOTES)
+        }
+        contentContainerStyle={styles.keys}>
+        {hasLeadingNotes && <TableNotes table={table} />}
         <SymbolKeyboard
           table={table}
           width={contentWidth}
           onKeyPress={editor.appendKeyPress}
         />
+        {!hasLeadingNotes && <TableNotes table={table} />}
         {credit ? <TableCredit credit={credit} /> : null}
       </ScrollView>
       <EditKeys

@@ -2,7 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import {useRef} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {TEXT_VARIANTS} from '../../../assets/theme';
 import type {DecodedMessage} from '../../../domain/codeTables/decodeKeyPresses';
 import type {KeyPress} from '../../../domain/codeTables/keyPresses';
@@ -12,7 +12,7 @@ import {useCopyText} from '../../../hooks/useCopyText';
 import {AppText} from '../../common/AppText';
 import {IconButton} from '../../common/IconButton';
 import {NextReadingButton} from './NextReadingButton';
-import {SymbolStrip} from './SymbolStrip';
+import {calculateStripHeight, SymbolStrip} from './SymbolStrip';
 
 interface DecodedOutputProps {
   table: CodeTable;
@@ -23,6 +23,7 @@ interface DecodedOutputProps {
 /** A longer text takes the smaller font, whose cut-off top line shows that it scrolls. */
 const MAX_LARGE_TEXT_LENGTH = 24;
 const ANNOUNCED_SUFFIX_LENGTH = 40;
+const TEXT_ROW_HEIGHT = 2 * TEXT_VARIANTS.monoMedium.lineHeight;
 
 /** The tapped symbols and their text. Its height is constant, so that no key moves while typing. */
 export function DecodedOutput({
@@ -31,6 +32,7 @@ export function DecodedOutput({
   onReplaceLast,
 }: DecodedOutputProps): ReactElement {
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
   const copyText = useCopyText();
   const textScrollRef = useRef<ScrollView>(null);
   useAnnouncement(text.slice(-ANNOUNCED_SUFFIX_LENGTH));
@@ -40,12 +42,27 @@ export function DecodedOutput({
     textScrollRef.current?.flashScrollIndicators();
   }
 
+  const copyButton = (
+    <IconButton
+      icon={Copy}
+      variant="tonal"
+      label={t('common.copy')}
+      isDisabled={text === ''}
+      onPress={() => copyText(text)}
+    />
+  );
+
   if (tokens.length === 0) {
+    const minHeight = calculateStripHeight(fontScale) + TEXT_ROW_HEIGHT;
     return (
-      <View style={[styles.output, styles.emptyOutput]}>
-        <AppText variant="secondary" color="secondaryText" isCentered>
+      <View style={[styles.output, styles.emptyOutput, {minHeight}]}>
+        <AppText
+          variant="secondary"
+          color="secondaryText"
+          style={styles.placeholder}>
           {t('codeTables.decode.placeholder')}
         </AppText>
+        <View style={styles.textRow}>{copyButton}</View>
       </View>
     );
   }
@@ -73,26 +90,22 @@ export function DecodedOutput({
           token={tokens[tokens.length - 1]}
           onReplace={onReplaceLast}
         />
-        <IconButton
-          icon={Copy}
-          variant="tonal"
-          label={t('common.copy')}
-          isDisabled={text === ''}
-          onPress={() => copyText(text)}
-        />
+        {copyButton}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  output: {
-    minHeight: 104,
-    justifyContent: 'space-between',
-    paddingHorizontal: 4,
+  output: {paddingHorizontal: 4},
+  emptyOutput: {flexDirection: 'row', alignItems: 'flex-end', gap: 8},
+  placeholder: {flex: 1, alignSelf: 'flex-start'},
+  textRow: {
+    height: TEXT_ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
   },
-  emptyOutput: {justifyContent: 'center'},
-  textRow: {flexDirection: 'row', alignItems: 'center', gap: 8},
-  textScroll: {flex: 1, height: 2 * TEXT_VARIANTS.monoMedium.lineHeight},
+  textScroll: {flex: 1, height: TEXT_ROW_HEIGHT},
   textContent: {flexGrow: 1, justifyContent: 'center'},
 });

@@ -1,6 +1,7 @@
 import {useEffect, useRef} from 'react';
 import type {ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
+import {MAX_FONT_SCALE, TEXT_VARIANTS} from '../../../assets/theme';
 import type {MessageToken} from '../../../domain/codeTables/message';
 import type {CodeTable} from '../../../domain/codeTables/types';
 import {useTheme} from '../../../hooks/useTheme';
@@ -12,6 +13,12 @@ interface SymbolStripProps {
 }
 
 const STRIP_GLYPH_HEIGHT = 28;
+
+export function calculateStripHeight(fontScale: number): number {
+  const captionHeight =
+    TEXT_VARIANTS.caption.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  return STRIP_GLYPH_HEIGHT + captionHeight;
+}
 
 /** The tapped symbols in the table's reading direction, scrolled to the caret after the last. */
 export function SymbolStrip({table, tokens}: SymbolStripProps): ReactElement {
