@@ -42,7 +42,7 @@ export const codeTables: Translation<typeof source> = {
   numberSign: 'Zahlzeichen',
   letterSign: 'Buchstabenzeichen',
   decode: {
-    placeholder: 'Tippe die Symbole der Reihe nach an.',
+    placeholder: 'Tippe unten die Symbole an.',
     readingSeparator: ' oder ',
     useReading: 'Letztes Symbol als {{reading}} lesen',
     keyMode: 'Symbole lesen als',

@@ -39,7 +39,7 @@ export const codeTables = {
   numberSign: 'Number sign',
   letterSign: 'Letter sign',
   decode: {
-    placeholder: 'Tap the symbols in the order you read them.',
+    placeholder: 'Tap the symbols in reading order.',
     readingSeparator: ' or ',
     useReading: 'Read the last symbol as {{reading}}',
     keyMode: 'Read the symbols as',
