@@ -18,10 +18,7 @@ export function useActiveField(): [
     previousFieldRef.current = activeField;
     if (!activeField) {
       previousField?.inputRef.current?.blur();
-    } else if (
-      previousField &&
-      previousField.inputMethod !== activeField.inputMethod
-    ) {
+    } else if (previousField && needsRefocus(previousField, activeField)) {
       // The system keyboard hides only on a blur and shows only on a focus.
       activeField.inputRef.current?.blur();
       activeField.inputRef.current?.focus();
@@ -29,4 +26,12 @@ export function useActiveField(): [
   }, [activeField]);
 
   return [activeField, setActiveField];
+}
+
+/** A newly focused field has already opened the system keyboard by itself. */
+function needsRefocus(previous: ActiveField, next: ActiveField): boolean {
+  return (
+    previous.inputMethod !== next.inputMethod &&
+    (previous.id === next.id || next.inputMethod === 'keypad')
+  );
 }

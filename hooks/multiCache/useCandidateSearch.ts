@@ -59,13 +59,17 @@ export function useCandidateSearch(
     [space],
   );
   const run = useIncrementalTask(searchTask);
+  const displacementRun = useIncrementalTask(
+    displacementTask,
+    run.status !== 'cancelled',
+  );
 
   return {
     ranges,
     setRange: (name, range) => setRanges({...ranges, [name]: range}),
     rangeError: spaceResult.ok ? null : spaceResult.error,
     combinationCount: space?.combinationCount ?? 0,
-    displacementsM: useIncrementalTask(displacementTask).progress,
+    displacementsM: displacementRun.progress,
     run: searchTask && run,
   };
 }

@@ -14,20 +14,21 @@ export interface TaskRun<Progress> extends TaskState<Progress> {
   restart: () => void;
 }
 
-/** Half a frame. */
-const SLICE_DURATION_MS = 8;
+/** Two tasks together leave part of each frame free. */
+const SLICE_DURATION_MS = 6;
 const RENDER_INTERVAL_MS = 80;
 const INITIAL_STATE = {progress: null, status: 'running'} as const;
 
 /** Runs `task` between frames. A different `task` replaces the running one. */
 export function useIncrementalTask<Progress>(
   task: Task<Progress> | null,
+  isEnabled: boolean = true,
 ): TaskRun<Progress> {
   const [latest, setLatest] = useState<
     (TaskState<Progress> & {task: Task<Progress> | null}) | null
   >(null);
   const {progress, status} = latest?.task === task ? latest : INITIAL_STATE;
-  const isRunning = status === 'running';
+  const isRunning = isEnabled && status === 'running';
 
   useEffect(() => {
     if (!task || !isRunning) {

@@ -63,6 +63,7 @@ export function MissingValuesScreen({
     <CandidateSearchView
       {...headerProps}
       problem={problem.value}
+      questions={editor.project.questions}
       pendingLines={pendingLines}
       initialCenter={previousPoint}
       onPick={pickCandidate}

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import type {LatLon} from '../../../domain/coordinates/types';
 import type {Candidate} from '../../../domain/multiCache/search/searchCandidates';
 import type {SearchProblem} from '../../../domain/multiCache/search/searchSpace';
+import type {VariableMap} from '../../../domain/multiCache/variables';
 import {useCandidateSearch} from '../../../hooks/multiCache/useCandidateSearch';
 import {useSearchFilters} from '../../../hooks/multiCache/useSearchFilters';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
@@ -15,6 +16,7 @@ import {UnknownsCard} from './UnknownsCard';
 
 interface CandidateSearchViewProps extends ScreenHeaderProps {
   problem: SearchProblem;
+  questions: VariableMap<string> | undefined;
   /** The result so far, with its unknown digits. */
   pendingLines: readonly string[];
   initialCenter: LatLon | null;
@@ -23,6 +25,7 @@ interface CandidateSearchViewProps extends ScreenHeaderProps {
 
 export function CandidateSearchView({
   problem,
+  questions,
   pendingLines,
   initialCenter,
   onPick,
@@ -44,7 +47,11 @@ export function CandidateSearchView({
         pendingLines={pendingLines}
         countText={countText}
       />
-      <UnknownsCard names={problem.unknownNames} search={search} />
+      <UnknownsCard
+        questions={questions}
+        names={problem.unknownNames}
+        search={search}
+      />
       <FiltersCard names={problem.unknownNames} form={filterForm} />
       {progress && progress.matchCount > 0 && (
         <CandidateList

@@ -6,7 +6,10 @@ import {
   MAX_COMBINATION_COUNT,
   MAX_UNKNOWN_VALUE,
 } from '../../../domain/multiCache/search/searchSpace';
-import type {VariableName} from '../../../domain/multiCache/variables';
+import type {
+  VariableMap,
+  VariableName,
+} from '../../../domain/multiCache/variables';
 import {DEFAULT_RANGE} from '../../../hooks/multiCache/useCandidateSearch';
 import type {CandidateSearch} from '../../../hooks/multiCache/useCandidateSearch';
 import {useSettings} from '../../../hooks/useSettings';
@@ -18,6 +21,7 @@ import {TextField} from '../../common/TextField';
 
 interface UnknownsCardProps {
   names: readonly VariableName[];
+  questions: VariableMap<string> | undefined;
   search: CandidateSearch;
 }
 
@@ -26,6 +30,7 @@ const RANGE_ENDS = ['min', 'max'] as const;
 /** The range of each unknown, and how far it can move the result. */
 export function UnknownsCard({
   names,
+  questions,
   search: {ranges, setRange, rangeError, displacementsM},
 }: UnknownsCardProps): ReactElement {
   const {t} = useTranslation();
@@ -49,9 +54,17 @@ export function UnknownsCard({
       <CardHeader label={t('multiCache.search.unknowns')} />
       {names.map(name => (
         <View key={name} style={styles.row}>
-          <AppText variant="bodyStrong" style={styles.displacement}>
-            {formatDisplacement(name)}
-          </AppText>
+          <View style={styles.texts}>
+            <AppText variant="bodyStrong">{formatDisplacement(name)}</AppText>
+            {questions?.[name] ? (
+              <AppText
+                variant="secondary"
+                color="secondaryText"
+                numberOfLines={2}>
+                {questions[name]}
+              </AppText>
+            ) : null}
+          </View>
           {RANGE_ENDS.map(end => (
             <View key={end} style={styles.rangeEnd}>
               <TextField
@@ -91,7 +104,7 @@ export function UnknownsCard({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: 8},
-  displacement: {flex: 5, paddingTop: 8},
+  texts: {flex: 5, paddingTop: 8},
   rangeEnd: {flex: 2},
   input: {paddingHorizontal: 2, textAlign: 'center'},
 });
