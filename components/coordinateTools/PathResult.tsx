@@ -4,7 +4,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import type {LatLon} from '../../domain/coordinates/types';
 import {SPHERE, WGS84_ELLIPSOID} from '../../domain/geodesy/earthModels';
 import {formatPath} from '../../domain/geodesy/formatPath';
@@ -52,28 +52,28 @@ export function PathResult({
   return (
     <>
       <Card>
-        <ResultRow>
-          <View>
-            <AppText variant="label" color="secondaryText">
-              {t('coordinateTools.distance')}
+        <ResultRow
+          accessory={
+            !degeneratePath && (
+              <BearingDial bearingDeg={calculateBearing(start, end)} />
+            )
+          }>
+          <AppText variant="label" color="secondaryText">
+            {t('coordinateTools.distance')}
+          </AppText>
+          <AppText variant="monoMedium">{path.distance}</AppText>
+          {path.longDistance && (
+            <AppText variant="mono" color="secondaryText">
+              {path.longDistance}
             </AppText>
-            <AppText variant="monoMedium">{path.distance}</AppText>
-            {path.longDistance && (
-              <AppText variant="mono" color="secondaryText">
-                {path.longDistance}
-              </AppText>
-            )}
-            <AppText
-              variant="label"
-              color="secondaryText"
-              style={styles.bearingLabel}>
-              {t('coordinateTools.bearing')}
-            </AppText>
-            <AppText variant="monoMedium">{path.bearing ?? '—'}</AppText>
-          </View>
-          {!degeneratePath && (
-            <BearingDial bearingDeg={calculateBearing(start, end)} />
           )}
+          <AppText
+            variant="label"
+            color="secondaryText"
+            style={styles.bearingLabel}>
+            {t('coordinateTools.bearing')}
+          </AppText>
+          <AppText variant="monoMedium">{path.bearing ?? '—'}</AppText>
         </ResultRow>
         {degeneratePath && (
           <AppText variant="secondary" color="secondaryText">

@@ -1,6 +1,5 @@
 import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {formatDecimalDegrees} from '../../domain/coordinates/formats/decimalDegrees';
 import {
   formatDegreesMinutes,
@@ -43,19 +42,16 @@ export function PointResult({
   return (
     <>
       <Card>
-        <ResultRow>
-          <View>
-            <AppText variant="label" color="secondaryText">
-              {heading ?? t('common.result')}
-            </AppText>
-            <AppText variant="monoMedium">
-              {formatDegreesMinutesAxes(point).join('\n')}
-            </AppText>
-            <AppText variant="mono" color="secondaryText">
-              {formatDecimalDegrees(point)}
-            </AppText>
-          </View>
-          {accessory}
+        <ResultRow accessory={accessory}>
+          <AppText variant="label" color="secondaryText">
+            {heading ?? t('common.result')}
+          </AppText>
+          <AppText variant="monoMedium">
+            {formatDegreesMinutesAxes(point).join('\n')}
+          </AppText>
+          <AppText variant="mono" color="secondaryText">
+            {formatDecimalDegrees(point)}
+          </AppText>
         </ResultRow>
         {children}
         <CoordinateActions point={point} label={name} />

@@ -1,9 +1,17 @@
-import type {PropsWithChildren, ReactElement} from 'react';
+import type {PropsWithChildren, ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-/** Puts a result and its dial or badge side by side, and wraps them if needed. */
-export function ResultRow({children}: PropsWithChildren): ReactElement {
-  return <View style={styles.row}>{children}</View>;
+/** Puts the lines of a result beside `accessory`, or above it if they do not fit. */
+export function ResultRow({
+  accessory,
+  children,
+}: PropsWithChildren<{accessory: ReactNode}>): ReactElement {
+  return (
+    <View style={styles.row}>
+      <View style={styles.lines}>{children}</View>
+      {accessory}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -14,4 +22,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 8,
   },
+  lines: {maxWidth: '100%'},
 });

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
+import {Keyboard, useWindowDimensions} from 'react-native';
 import {formatExactCoordinate} from '../../domain/coordinates/formatExactCoordinate';
 import {formatDegreesMinutes} from '../../domain/coordinates/formats/degreesMinutes';
 import {
@@ -24,6 +24,9 @@ interface CoordinateFieldProps {
   onChange: (value: string) => void;
 }
 
+/** The width of degrees and minutes at the default text size, with padding. */
+const SINGLE_LINE_WIDTH = 284;
+
 /** A field for a whole coordinate in any format. Its parts are children of a `Card`. */
 export function CoordinateField({
   label,
@@ -31,6 +34,8 @@ export function CoordinateField({
   onChange,
 }: CoordinateFieldProps): ReactElement {
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
+  const [width, setWidth] = useState(Infinity);
   const [isFocused, setIsFocused] = useState(false);
   const {value, point, error, locationStatus} = input;
   const pointText = point ? formatDegreesMinutes(point) : '';
@@ -78,6 +83,9 @@ export function CoordinateField({
         maxLength={MAX_COORDINATE_TEXT_LENGTH}
         error={error && getCoordinateErrorMessage(t, error)}
         hint={getHint()}
+        multiline={width < SINGLE_LINE_WIDTH * fontScale}
+        submitBehavior="blurAndSubmit"
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -40,6 +40,14 @@ export function layoutSketch(
   const toPlane = (point: LatLon): SketchPoint =>
     projectToPlane(origins[0], point);
   const circles = loci.filter(locus => locus.kind === 'circle');
+  const lines = loci.filter(locus => locus.kind === 'bearing');
+  // Without a crossing, each ray stays in view for the distance between the origins.
+  const targets =
+    results.length > 0
+      ? results
+      : lines.map(({origin, bearingDeg}) =>
+          projectWaypoint(origin, bearingDeg, calculateDistance(...origins)),
+        );
   const circleCorners = circles.flatMap(({origin, radiusM}) => {
     const {x, y} = toPlane(origin);
     return [
@@ -48,7 +56,7 @@ export function layoutSketch(
     ];
   });
   const {scale, offset} = fitPoints(
-    [...origins, ...results].map(toPlane).concat(circleCorners),
+    [...origins, ...targets].map(toPlane).concat(circleCorners),
     viewport,
   );
 
@@ -57,20 +65,18 @@ export function layoutSketch(
     return {x: x * scale + offset.x, y: y * scale + offset.y};
   }
 
-  const rays = loci
-    .filter(locus => locus.kind === 'bearing')
-    .map(({origin, bearingDeg}) => {
-      // Aiming at a result keeps it on the ray where the projection bends the line.
-      const target =
-        results.find(
-          result => calculateDistance(origin, result) > MIN_EXTENT_M,
-        ) ?? projectWaypoint(origin, bearingDeg, MIN_EXTENT_M);
-      const start = toViewport(origin);
-      return {
-        start,
-        end: extendRay(start, toViewport(target), 2 * viewport.width),
-      };
-    });
+  const rays = lines.map(({origin, bearingDeg}) => {
+    // Aiming at a result keeps it on the ray where the projection bends the line.
+    const target =
+      results.find(
+        result => calculateDistance(origin, result) > MIN_EXTENT_M,
+      ) ?? projectWaypoint(origin, bearingDeg, MIN_EXTENT_M);
+    const start = toViewport(origin);
+    return {
+      start,
+      end: extendRay(start, toViewport(target), 2 * viewport.width),
+    };
+  });
   return {
     origins: origins.map(toViewport),
     results: results.map(toViewport),

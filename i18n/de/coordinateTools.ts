@@ -14,7 +14,7 @@ export const coordinateTools: Translation<typeof source> = {
   ellipsoidPoint: 'Auf dem WGS84-Ellipsoid · {{distance}} entfernt',
   projection: {
     title: 'Projektion',
-    subtitle: 'Neuer Punkt aus Peilung und Entfernung',
+    subtitle: 'Wegpunkt peilen',
     keywords:
       'Wegpunkt Wegpunktprojektion Peilung peilen Entfernung Azimut Strich Artilleriepromille',
     hint: 'Gib Start, Peilung und Entfernung ein, um den neuen Punkt zu erhalten.',
@@ -37,7 +37,7 @@ export const coordinateTools: Translation<typeof source> = {
   },
   intersection: {
     title: 'Schnittpunkt',
-    subtitle: 'Wo sich Peilungen und Kreise schneiden',
+    subtitle: 'Von Peilungen und Kreisen',
     keywords: 'Kreuzpeilung Kreise Linien Radius Triangulation',
     hint: 'Gib beide Punkte mit Peilung oder Radius ein, um den Schnittpunkt zu sehen.',
     mode: 'Schnittpunkt von',
