@@ -18,7 +18,7 @@ export interface WherigoError {
     | 'coordinate-out-of-range';
 }
 
-export const WHERIGO_CODE_LENGTH = 6;
+const WHERIGO_CODE_LENGTH = 6;
 
 // Digits are named by code (a, b, c) and position from the left (1…6).
 const EVEN_LAYOUT = {
