@@ -13,6 +13,8 @@ export type CoordinateToken = number | string;
 export interface SpelledAxis {
   hemisphere: CoordinateToken;
   tokens: CoordinateToken[];
+  /** An unknown word follows in the same sentence. It may be a misspelled digit. */
+  mayBeTruncated?: boolean;
 }
 
 type Vocabulary = ReadonlyMap<string, CoordinateToken>;
@@ -22,7 +24,8 @@ const MAX_WORD_LENGTH = 'quatrevingtdixneuf'.length;
 
 const LATITUDE_WORD_PATTERN = /nor(?:th|d)|south|s[uü]e?d/gi;
 /** Matches the end of a sentence, unless the next one gives the longitude. */
-const SENTENCE_END_PATTERN = /[.!?](?!\s*(?:east|west|ost|est|ouest))/g;
+const SENTENCE_END_PATTERN = /[.!](?!\s*(?:east|west|ost|est|ouest))/g;
+const SENTENCE_END = '|';
 const CONJUNCTION_PATTERN = /\b(?:and|und|et) (?=east|west|ost|est|ouest)/g;
 
 /** Bacon's alphabet of 24 letters decodes V as U, so the two are not told apart. */
@@ -112,6 +115,9 @@ function readAxes(
     const word = matchWord(letters.slice(length), vocabulary);
     const token = vocabulary.get(word);
     if (token === undefined) {
+      if (axes.length > 0) {
+        axes[axes.length - 1].mayBeTruncated = letters[length] !== SENTENCE_END;
+      }
       break;
     }
     if (HEMISPHERES.includes(token)) {
@@ -132,8 +138,8 @@ export function findSpelledAxes(text: string): SpelledAxis[] | null {
   vocabularies ??= createVocabularies();
   const words = replaceVWithU(foldAccents(text).toLowerCase())
     .replace(CONJUNCTION_PATTERN, '')
-    .replace(SENTENCE_END_PATTERN, ' | ')
-    .split(/[^a-z\d|]+/);
+    .replace(SENTENCE_END_PATTERN, ` ${SENTENCE_END} `)
+    .split(/[^a-z\d?|]+/);
   const letters = words.join('');
   let offset = 0;
   const wordEnds = new Set(words.map(word => (offset += word.length)));

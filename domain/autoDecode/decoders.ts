@@ -57,8 +57,8 @@ export interface Decoder {
 const DEFAULT_COST_BITS = 3;
 const ROTATION_COST_BITS: Record<RotationVariant, number> = {
   rot13: 2,
+  rot5: 2.5,
   rot18: 2.5,
-  rot5: 3,
   rot47: 3,
   caesar: 7,
 };

@@ -51,23 +51,25 @@ function applyDecoder(source: Candidate, decoder: Decoder): Candidate[] {
     : [];
 }
 
-function isPromising(text: string): boolean {
+function hasPromisingStart(text: string): boolean {
   const sample = text.slice(0, SAMPLE_LENGTH);
-  return scoreLanguage(sample) >= MIN_SAMPLE_BITS || hasHemispheres(sample);
+  return (
+    scoreLanguage(sample, MIN_SAMPLE_BITS) >= MIN_SAMPLE_BITS ||
+    hasHemispheres(sample)
+  );
 }
 
 function listChains(source: Candidate, decoders: Decoder[]): Candidate[] {
   const sample = source.text.slice(0, SAMPLE_LENGTH);
-  return listFollowers(source.decoders[0], decoders).flatMap(decoder => {
-    if (!acceptsEveryText(decoder)) {
-      return applyDecoder(source, decoder).filter(({text}) =>
-        isPromising(text),
-      );
-    }
-    return isPromising(decoder.decode(sample) ?? '')
-      ? applyDecoder(source, decoder)
-      : [];
-  });
+  const hasLetters = /[A-Za-z]/.test(source.text);
+  return listFollowers(source.decoders[0], decoders)
+    .filter(decoder => hasLetters || !shiftsLetters(decoder))
+    .filter(
+      decoder =>
+        !acceptsEveryText(decoder) ||
+        hasPromisingStart(decoder.decode(sample) ?? ''),
+    )
+    .flatMap(decoder => applyDecoder(source, decoder));
 }
 
 /** Applies every decoder and every chain of two to `text`, and drops obvious gibberish. */
@@ -79,8 +81,8 @@ export function listCandidates(text: string): Candidate[] {
   const singleSteps = decoders.flatMap(decoder =>
     applyDecoder({decoders: [], text}, decoder),
   );
-  return [
-    ...singleSteps.filter(candidate => isPromising(candidate.text)),
-    ...singleSteps.flatMap(candidate => listChains(candidate, decoders)),
-  ];
+  const chains = singleSteps.flatMap(source => listChains(source, decoders));
+  return [...singleSteps, ...chains].filter(candidate =>
+    hasPromisingStart(candidate.text),
+  );
 }

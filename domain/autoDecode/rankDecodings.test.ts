@@ -6,6 +6,8 @@ describe('rankDecodings', () => {
     ['rot13', 'Haqre gur oevqtr', 'Under the bridge'],
     ['caesar-3', 'Klqwhu ghp Edxp', 'Hinter dem Baum'],
     ['rot5', 'N 92 77.678 E 553 87.901', 'N 47 22.123 E 008 32.456'],
+    ['rot5', '92.82767, 3.09714', '47.37212, 8.54269'],
+    ['rot13', 'uggcf://rknzcyr.bet/k?d=m', 'https://example.org/x?q=z'],
     ['rot18', 'A 92 77.678 R 553 87.901', 'N 47 22.123 E 008 32.456'],
     ['rot47', '$@FD =6 A@?E', 'Sous le pont'],
     ['atbash', 'Fmwvi gsv yirwtv', 'Under the bridge'],

@@ -5,13 +5,16 @@ import {findCoordinate, hasHemispheres} from './findCoordinate';
 import {listCandidates, type Candidate} from './listCandidates';
 import {scoreLanguage} from './scoreLanguage';
 
-export interface Decoding {
+interface ScoredText {
   decoderIds: string[];
   steps: DecodingStep[];
   text: string;
-  coordinate: LatLon | null;
   /** The evidence for `text` less the cost of the steps, as log2 of a likelihood ratio. */
   scoreBits: number;
+}
+
+export interface Decoding extends ScoredText {
+  coordinate: LatLon | null;
 }
 
 const HEMISPHERES_BITS = 24;
@@ -20,6 +23,7 @@ const CHAIN_COST_BITS = 4;
 const MIN_SCORE_BITS = 0;
 /** A result this far below the best one is not worth reading. */
 const MAX_SCORE_GAP_BITS = 16;
+const CLEAR_LEAD_BITS = 6;
 const MAX_RESULT_COUNT = 5;
 
 const ALPHANUMERIC_PATTERN = /^[a-z\d][a-z\d\s.,°'/-]+$/i;
@@ -31,37 +35,40 @@ const CLEAN_OUTPUT_PATTERNS: Partial<Record<DecodingStep['kind'], RegExp>> = {
   roman: /^[^a-z]+$/i,
 };
 
-function scoreText(text: string, coordinate: LatLon | null): number {
+function scoreText(text: string): number {
+  const minLanguageBits = MIN_SCORE_BITS - HEMISPHERES_BITS - COORDINATE_BITS;
+  const languageBits = scoreLanguage(text, minLanguageBits);
+  // Not even a coordinate could make such a text plausible, so none is searched for.
+  if (languageBits < minLanguageBits) {
+    return -Infinity;
+  }
   return (
-    scoreLanguage(text) +
+    languageBits +
     (hasHemispheres(text) ? HEMISPHERES_BITS : 0) +
-    (coordinate ? COORDINATE_BITS : 0)
+    (findCoordinate(text) ? COORDINATE_BITS : 0)
   );
 }
 
-function scoreCandidate({decoders, text}: Candidate): Decoding {
+function scoreCandidate({decoders, text}: Candidate): ScoredText {
   const steps = decoders.map(decoder => decoder.step);
-  const coordinate = findCoordinate(text);
   const costBits = decoders.reduce(
     (sum, decoder) => sum + decoder.costBits,
     steps.length > 1 ? CHAIN_COST_BITS : 0,
   );
-  const scoreBits = scoreText(text, coordinate) - costBits;
+  const scoreBits = scoreText(text) - costBits;
   const isCleanOutput =
     steps.length === 1 && CLEAN_OUTPUT_PATTERNS[steps[0].kind]?.test(text);
   return {
     decoderIds: decoders.map(decoder => decoder.id),
     steps,
     text,
-    coordinate,
     scoreBits: isCleanOutput ? Math.max(scoreBits, MIN_SCORE_BITS) : scoreBits,
   };
 }
 
 /** Returns whether `text` reads as a language or a coordinate without any decoding. */
 export function isPlaintext(text: string): boolean {
-  const input = normalizeTypedText(text);
-  return scoreText(input, findCoordinate(input)) > MAX_SCORE_GAP_BITS;
+  return scoreText(normalizeTypedText(text)) > MAX_SCORE_GAP_BITS;
 }
 
 /**
@@ -77,7 +84,7 @@ export function rankDecodings(text: string): Decoding[] {
     .sort((left, right) => right.scoreBits - left.scoreBits);
 
   const bestScoreBits = Math.max(
-    scoreText(input, findCoordinate(input)),
+    scoreText(input),
     ...decodings.map(decoding => decoding.scoreBits),
   );
   return decodings
@@ -85,17 +92,29 @@ export function rankDecodings(text: string): Decoding[] {
     .filter(
       (decoding, index) => !isRedundant(decoding, decodings.slice(0, index)),
     )
-    .slice(0, MAX_RESULT_COUNT);
+    .slice(0, MAX_RESULT_COUNT)
+    .map(decoding => ({
+      ...decoding,
+      coordinate: findCoordinate(decoding.text),
+    }));
 }
 
 /** A text is listed once, and a chain only if it beats every single step. */
 function isRedundant(
-  decoding: Decoding,
-  betterDecodings: readonly Decoding[],
+  decoding: ScoredText,
+  betterDecodings: readonly ScoredText[],
 ): boolean {
   return betterDecodings.some(
     better =>
       better.text === decoding.text ||
       better.steps.length < decoding.steps.length,
+  );
+}
+
+/** Returns false if the runner-up of the ranked `decodings` is about as likely as the first. */
+export function hasClearBestMatch(decodings: readonly Decoding[]): boolean {
+  return (
+    decodings.length < 2 ||
+    decodings[0].scoreBits - decodings[1].scoreBits >= CLEAR_LEAD_BITS
   );
 }

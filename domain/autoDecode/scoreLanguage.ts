@@ -9,6 +9,10 @@ import {
 /** The cost of naming one symbol of a reduced alphabet. */
 const ALPHABET_SYMBOL_BITS = 3;
 
+/** A link is a likely solution, although its symbols and letters look random. */
+const URL_PATTERN = /https?:\/\/\S+/g;
+const URL_BITS = 24;
+
 /** What each match costs, for the features of a text that its letter trigrams do not show. */
 const PENALTIES: readonly {pattern: RegExp; bits: number}[] = [
   // Symbols that prose rarely has.
@@ -42,20 +46,37 @@ function sumTrigramBits(indices: readonly number[], table: string): number {
   return (codeSum - indices.length * ZERO_COST_CODE) / COST_STEPS_PER_BIT;
 }
 
-/**
- * Returns log2 of how much likelier `text` is in English, German or French than as random letters.
- * Prose gains about 1.5 bits per letter; a wrong decoding loses about 3.
- */
-export function scoreLanguage(text: string): number {
-  const indices = listTrigramIndices(text);
-  const languageBits = Math.min(
-    ...Object.values(letterStatistics).map(table =>
-      sumTrigramBits(indices, table),
-    ),
+function calculateLanguageBits(indices: readonly number[]): number {
+  return Math.min(
+    sumTrigramBits(indices, letterStatistics.en),
+    sumTrigramBits(indices, letterStatistics.de),
+    sumTrigramBits(indices, letterStatistics.fr),
   );
-  const penaltyBits = PENALTIES.reduce(
+}
+
+function calculatePenaltyBits(text: string): number {
+  return PENALTIES.reduce(
     (sum, {pattern, bits}) => sum + bits * (text.match(pattern)?.length ?? 0),
     0,
   );
-  return calculateRandomBits(indices) - languageBits - penaltyBits;
+}
+
+/**
+ * Returns log2 of how much likelier `text` is in English, German or French than as random letters:
+ * positive for prose, negative for a wrong decoding. A score that cannot reach `minBits` is not
+ * worked out but returned as -Infinity.
+ */
+export function scoreLanguage(text: string, minBits = -Infinity): number {
+  const prose = text.replace(URL_PATTERN, '');
+  if (prose !== text) {
+    return URL_BITS + scoreLanguage(prose, minBits - URL_BITS);
+  }
+  const indices = listTrigramIndices(text);
+  const languageBits = calculateLanguageBits(indices);
+  if (indices.length * Math.log2(SYMBOL_COUNT) - languageBits < minBits) {
+    return -Infinity;
+  }
+  return (
+    calculateRandomBits(indices) - languageBits - calculatePenaltyBits(text)
+  );
 }

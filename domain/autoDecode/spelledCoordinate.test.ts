@@ -30,7 +30,7 @@ describe('transcribeSpelledCoordinate', () => {
       'S 33.41286 E 151.20931',
     ],
     [
-      'Head north: the box is at NORTHFIUEONETWOTWOSEUENSIXSIXWESTZEROONEONETWOTWOTWO good luck',
+      'Head north: the box is at NORTHFIUEONETWOTWOSEUENSIXSIXWESTZEROONEONETWOTWOTWO. Good luck',
       'N 51 22.766 W 0 11.222',
     ],
   ])('reads "%s"', (text, expected) => {
@@ -40,9 +40,11 @@ describe('transcribeSpelledCoordinate', () => {
   it.each(['under the tree', '. One more hint'])(
     'takes no digit from the following words "%s"',
     suffix => {
-      const text = `north four seven two two one two three east eight three two four five six ${suffix}`;
+      const text = `north four seven two two one two three east zero zero eight three two four five six ${suffix}`;
 
-      expect(transcribeSpelledCoordinate(text)).toBe('N 47 22.123 E 8 32.456');
+      expect(transcribeSpelledCoordinate(text)).toBe(
+        'N 47 22.123 E 008 32.456',
+      );
     },
   );
 
@@ -50,6 +52,10 @@ describe('transcribeSpelledCoordinate', () => {
     [
       'a last digit that may be the start of another word',
       'nord vier sieben zwei zwei eins zwei drei ost acht drei zwei vier fünf sechs Achtung',
+    ],
+    [
+      'an undecoded last digit without a point',
+      'NORD VIER ACHT ZWEI ZWEI EINS ZWEI DREI OST NULL EINS EINS DREI ZWEI VIER NEUN ?ECHS',
     ],
     ['a direction', 'walk north two steps then east three'],
     ['a lone latitude', 'north four seven two two one two three'],

@@ -1,5 +1,10 @@
-import {findSpelledAxes, type CoordinateToken} from './coordinateWords';
+import {
+  findSpelledAxes,
+  type CoordinateToken,
+  type SpelledAxis,
+} from './coordinateWords';
 
+const MAX_DEGREE_DIGIT_COUNT = 3;
 const MINUTE_DIGIT_COUNT = 2;
 const DECIMAL_COUNT = 3;
 
@@ -40,20 +45,26 @@ function formatIntegerPart(
 /** Puzzles often leave out the point of "DD MM.mmm". That is unambiguous only digit by digit. */
 function insertMissingPoint(
   tokens: readonly CoordinateToken[],
-): CoordinateToken[] {
+  mayBeTruncated = false,
+): readonly CoordinateToken[] {
   const minuteTokens = tokens.slice(-MINUTE_DIGIT_COUNT - DECIMAL_COUNT);
-  const hasDegrees = tokens.length > minuteTokens.length;
-  return !tokens.includes('.') && hasDegrees && minuteTokens.every(isDigit)
+  const degreeTokenCount = tokens.length - minuteTokens.length;
+  // A lost last digit would shift all the others, unless the degrees already have all of theirs.
+  const minDegreeTokenCount = mayBeTruncated ? MAX_DEGREE_DIGIT_COUNT : 1;
+  return !tokens.includes('.') &&
+    degreeTokenCount >= minDegreeTokenCount &&
+    minuteTokens.every(isDigit)
     ? [...tokens.slice(0, -DECIMAL_COUNT), '.', ...tokens.slice(-DECIMAL_COUNT)]
-    : [...tokens];
+    : tokens;
 }
 
-function formatAngle(spelledTokens: readonly CoordinateToken[]): string | null {
-  const minuteMarkIndex = spelledTokens.indexOf("'");
+function formatAngle(axis: SpelledAxis): string | null {
+  const minuteMarkIndex = axis.tokens.indexOf("'");
   const hasSeconds =
-    minuteMarkIndex >= 0 && minuteMarkIndex < spelledTokens.length - 1;
+    minuteMarkIndex >= 0 && minuteMarkIndex < axis.tokens.length - 1;
   const tokens = insertMissingPoint(
-    spelledTokens.filter(token => token !== "'"),
+    axis.tokens.filter(token => token !== "'"),
+    axis.mayBeTruncated,
   );
   const pointIndex = tokens.indexOf('.');
   if (hasSeconds || pointIndex < 1) {
@@ -72,9 +83,9 @@ function formatAngle(spelledTokens: readonly CoordinateToken[]): string | null {
  * Returns null if there is none. The result is not checked for range.
  */
 export function transcribeSpelledCoordinate(text: string): string | null {
-  const axes = findSpelledAxes(text)?.map(({hemisphere, tokens}) => {
-    const angle = formatAngle(tokens);
-    return angle === null ? null : `${hemisphere} ${angle}`;
+  const axes = findSpelledAxes(text)?.map(axis => {
+    const angle = formatAngle(axis);
+    return angle === null ? null : `${axis.hemisphere} ${angle}`;
   });
   return axes === undefined || axes.includes(null) ? null : axes.join(' ');
 }

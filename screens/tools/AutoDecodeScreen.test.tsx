@@ -63,6 +63,19 @@ describe('Auto-decode', () => {
     expect(screen.getByText('BEHIND THE STONE')).toBeVisible();
   });
 
+  it('marks a clear best match', async () => {
+    await decodeText('Haqre gur oevqtr');
+
+    expect(screen.getByText('Best match')).toBeVisible();
+  });
+
+  it('marks no best match when two results differ only in their digits', async () => {
+    await decodeText('Gur cnqybpx pbqr vf 4821');
+
+    expect(screen.getAllByText(/^The padlock code/)).toHaveLength(2);
+    expect(screen.queryByText('Best match')).toBeNull();
+  });
+
   it('says so when nothing is plausible', async () => {
     await decodeText('xqvk zjwp mfhg tbrl ydcn qzkx');
 

@@ -4,6 +4,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
+import {hasClearBestMatch} from '../../../domain/autoDecode/rankDecodings';
 import type {DecodingReport} from '../../../hooks/useDecodings';
 import {useTheme} from '../../../hooks/useTheme';
 import {AppText} from '../../common/AppText';
@@ -75,7 +76,8 @@ export function DecodingList({
             label={steps.map(step => describeStep(step, t)).join(' › ')}
             text={text}
             badge={
-              rank === 0 && (
+              rank === 0 &&
+              hasClearBestMatch(report.decodings) && (
                 <Badge tone="success" label={t('tools.autoDecode.bestMatch')} />
               )
             }
