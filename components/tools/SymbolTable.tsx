@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {TextVariant} from '../../assets/theme';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
 import {SectionTitle} from '../common/SectionTitle';
@@ -10,6 +11,7 @@ interface SymbolTableProps {
   entries: readonly (readonly [symbol: string, meaning: string | number])[];
   /** Fewer columns are shown if the text needs the room. */
   columnCount: number;
+  meaningVariant?: TextVariant;
 }
 
 /** A titled grid of symbols, each above its meaning. */
@@ -17,6 +19,7 @@ export const SymbolTable = memo(function MemoizedSymbolTable({
   title,
   entries,
   columnCount,
+  meaningVariant = 'monoSmall',
 }: SymbolTableProps): ReactElement {
   const minWidth = `${Math.floor(1000 / columnCount) / 10}%` as const;
   return (
@@ -26,7 +29,7 @@ export const SymbolTable = memo(function MemoizedSymbolTable({
         {entries.map(([symbol, meaning], index) => (
           <View key={index} accessible style={[styles.cell, {minWidth}]}>
             <AppText variant="monoMedium">{symbol}</AppText>
-            <AppText variant="monoSmall" color="secondaryText">
+            <AppText variant={meaningVariant} color="secondaryText">
               {meaning}
             </AppText>
           </View>
@@ -38,5 +41,5 @@ export const SymbolTable = memo(function MemoizedSymbolTable({
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 0},
-  cell: {alignItems: 'center', paddingHorizontal: 2},
+  cell: {alignItems: 'center', paddingHorizontal: 3},
 });

@@ -32,7 +32,7 @@ export const numberTools: Translation<typeof source> = {
   },
   roman: {
     title: 'Römische Zahlen',
-    subtitle: 'Von I bis MMMCMXCIX und zurück',
+    subtitle: 'Von I bis MMMCMXCIX',
     keywords: 'arabisch Ziffern Jahreszahl Inschrift',
     numeral: 'Römische Zahl',
     symbols: 'Zeichen',
@@ -47,7 +47,7 @@ export const numberTools: Translation<typeof source> = {
   },
   numberSystems: {
     title: 'Zahlenbasis',
-    subtitle: 'Zahlensysteme von Basis 2 bis 36',
+    subtitle: 'Zahlensysteme von 2 bis 36',
     keywords: 'Zahlensysteme binär dual oktal dezimal hexadezimal',
     help: 'Gib eine ganze Zahl mit bis zu 64 Stellen ein. Nach der 9 geht es mit A bis Z weiter.',
     sourceBase: 'Von Basis',

@@ -4,7 +4,7 @@ import type {Translation} from '../types';
 export const textTools: Translation<typeof source> = {
   rotation: {
     title: 'Rotation',
-    subtitle: 'ROT13 und andere Verschiebungen',
+    subtitle: 'ROT13, Cäsar und Verwandte',
     keywords: 'ROT5 ROT13 ROT18 ROT47 Cäsar Verschiebung Hint Hinweis',
     help: 'Jeder Buchstabe rückt im Alphabet gleich weit vor. Cache-Hints verwenden ROT13. Wenn du die Verschiebung nicht kennst, schau die Liste mit allen 25 durch.',
     variant: 'Variante',
@@ -22,7 +22,7 @@ export const textTools: Translation<typeof source> = {
   },
   morse: {
     title: 'Morse',
-    subtitle: 'Punkte und Striche, hin und zurück',
+    subtitle: 'Punkte, Striche und Klartext',
     keywords: 'Morsecode Morsealphabet morsen Punkte Striche SOS',
     help: 'Ein Leerzeichen trennt Buchstaben, ein Schrägstrich trennt Wörter.',
     keys: {
@@ -35,7 +35,7 @@ export const textTools: Translation<typeof source> = {
   },
   letterValues: {
     title: 'Zahlen, Buchstaben',
-    subtitle: 'Buchstabenwerte und Wortwerte',
+    subtitle: 'Wortwerte und Quersummen',
     keywords:
       'A1Z26 Alphabet Buchstabenwortwert Buchstabenwert BWW Quersumme Produkt',
     help: {

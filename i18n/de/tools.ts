@@ -49,7 +49,7 @@ export const tools: Translation<typeof source> = {
   },
   autoDecode: {
     title: 'Auto-Decoder',
-    subtitle: 'Finde heraus, welcher Code es ist',
+    subtitle: 'Unbekannte Codes erkennen',
     keywords: 'unbekannt Code erkennen knacken Mystery rückwärts',
     input: 'Unbekannter Code',
     emptyTitle: 'Was ist das für ein Code?',

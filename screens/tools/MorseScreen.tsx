@@ -73,7 +73,8 @@ export function MorseScreen(): ReactElement {
       <SymbolTable
         title={t('tools.shared.alphabet')}
         entries={ALPHABET_ENTRIES}
-        columnCount={5}
+        columnCount={3}
+        meaningVariant="monoMedium"
       />
     </TextToolScreen>
   );

@@ -5,8 +5,8 @@ import FileCode from 'lucide-react-native/icons/file-code';
 import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Hash from 'lucide-react-native/icons/hash';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import Landmark from 'lucide-react-native/icons/landmark';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Radio from 'lucide-react-native/icons/radio';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -58,7 +58,7 @@ export const PUZZLE_TOOLS: ToolMetadata[] = [
   },
   {
     id: 'Vigenere',
-    icon: KeyRound,
+    icon: LockKeyhole,
     group: 'text',
     titleKey: 'tools.vigenere.title',
     keywordsKey: 'tools.vigenere.keywords',

@@ -8,6 +8,7 @@ import {useCoordinateActions} from '../../../hooks/useCoordinateActions';
 import {Button} from '../../common/Button';
 import {Divider} from '../../common/Divider';
 import {ValueRow} from '../../common/ValueRow';
+import {wrapBetweenAxes} from '../../coordinates/wrapBetweenAxes';
 
 /** Shows how the coordinate in a decoded text was read, and offers it on the map. */
 export function FoundCoordinate({point}: {point: LatLon}): ReactElement {
@@ -18,7 +19,7 @@ export function FoundCoordinate({point}: {point: LatLon}): ReactElement {
       <Divider />
       <ValueRow
         label={t('tools.shared.coordinate')}
-        value={formatDegreesMinutes(point)}
+        value={wrapBetweenAxes(formatDegreesMinutes(point))}
         onCopy={() => copyCoordinate(point)}
       />
       <Button
