@@ -245,6 +245,7 @@ describe('errors', () => {
     ['N 47° 22.123 + 0.ABC E 008° 32.456', 'unrecognized-layout'],
     ['N 47° 22.ABC N 008° 32.456', 'unrecognized-layout'],
     ['N 47° 22.ABC E 8.5DF°', 'unrecognized-layout'],
+    ['32T E O N DN', 'outside-utm-zone'],
     ["2'S47'315 / 1'186'942", 'outside-swiss-grid'],
     ["2'647'(F*N) / 1'186'942", 'outside-swiss-grid'],
   ])('rejects %j as %s', (template, code) => {

@@ -1,4 +1,6 @@
+import {OFFSET_TO_LV95} from '../../coordinates/formats/swissLv03';
 import {parseCoordinate} from '../../coordinates/parseCoordinate';
+import {convertFromSwissGrid} from '../../coordinates/swissGrid';
 import type {LatLon} from '../../coordinates/types';
 import type {TextRange} from '../formulaError';
 import type {ParsedTemplate} from './parseTemplate';
@@ -37,18 +39,41 @@ export function locatePoint(
       ? {lat: firstValue, lon: secondValue}
       : {lat: secondValue, lon: firstValue};
   }
-  const [easting, northing] =
-    marker?.axis === 'lat'
-      ? [secondValue, firstValue]
-      : [firstValue, secondValue];
-  // Smaller numbers would parse as decimal degrees.
-  if (Math.min(easting, northing) < 1000) {
+  if (!utmZone) {
+    return locateSwissPoint(firstValue, secondValue);
+  }
+  return marker?.axis === 'lat'
+    ? locateUtmPoint(utmZone, secondValue, firstValue)
+    : locateUtmPoint(utmZone, firstValue, secondValue);
+}
+
+/** Every Swiss easting exceeds every northing, and only LV95 has seven digits. */
+function locateSwissPoint(
+  firstValue: number,
+  secondValue: number,
+): LatLon | null {
+  const easting = Math.max(firstValue, secondValue);
+  const northing = Math.min(firstValue, secondValue);
+  const result = convertFromSwissGrid(
+    easting >= 1_000_000
+      ? {easting, northing}
+      : {
+          easting: easting + OFFSET_TO_LV95.easting,
+          northing: northing + OFFSET_TO_LV95.northing,
+        },
+  );
+  return result.ok ? result.value : null;
+}
+
+function locateUtmPoint(
+  zone: string,
+  easting: number,
+  northing: number,
+): LatLon | null {
+  // An easting has six digits; smaller numbers could parse as degrees.
+  if (easting < 100_000) {
     return null;
   }
-  const result = parseCoordinate(
-    utmZone
-      ? `${utmZone} E ${easting} N ${northing}`
-      : `${easting} / ${String(northing).padStart(6, '0')}`,
-  );
+  const result = parseCoordinate(`${zone} E ${easting} N ${northing}`);
   return result.ok ? {lat: result.value.lat, lon: result.value.lon} : null;
 }
