@@ -57,5 +57,5 @@ export const ProjectDetailsCard = memo(function NameAndNotesCard({
 });
 
 const styles = StyleSheet.create({
-  notes: {minHeight: 96, verticalAlign: 'top'},
+  notes: {minHeight: 96, maxHeight: 280, verticalAlign: 'top'},
 });

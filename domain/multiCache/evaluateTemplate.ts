@@ -19,7 +19,7 @@ export interface Reading extends RenderedTemplate {
   point: LatLon | null;
 }
 
-export interface SolvedTemplate extends RenderedTemplate {
+interface SolvedTemplate extends RenderedTemplate {
   status: 'solved';
   /** Several if the decimals are short: 12.42 is 12.420 or 12.042. */
   readings: Reading[];
@@ -27,7 +27,7 @@ export interface SolvedTemplate extends RenderedTemplate {
 }
 
 /** `text` has a `?` for each variable or group without digits. */
-export interface PendingTemplate extends RenderedTemplate {
+interface PendingTemplate extends RenderedTemplate {
   status: 'pending';
   missingVariables: VariableName[];
   /** An error that the values found so far already cause. */

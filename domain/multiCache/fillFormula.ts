@@ -6,7 +6,7 @@ import type {
 import {formatOperand} from './expression/formatOperand';
 import type {TextRange} from './formulaError';
 
-export interface FormulaSegment {
+interface FormulaSegment {
   text: string;
   kind: 'literal' | 'value' | 'missing';
   isMarked: boolean;

@@ -32,6 +32,16 @@ export function getActiveWordSource(
     : null;
 }
 
+/** Returns whether `name` has a question or a word source to show. */
+export function hasVariableNote(
+  project: MultiCacheProject,
+  name: VariableName,
+): boolean {
+  return Boolean(
+    project.questions?.[name] || getActiveWordSource(project, name),
+  );
+}
+
 /** Stores `inputs` as typed and recalculates the numbers beside them. */
 export function setVariableInputs(
   project: MultiCacheProject,

@@ -16,7 +16,7 @@ import {solveProjection} from './solveProjection';
 import type {ProjectionSolution} from './solveProjection';
 import type {VariableName} from './variables';
 
-export type StageSolution = {
+type StageSolution = {
   stage: Stage;
   /** Null until the stage has one definite position. */
   point: LatLon | null;

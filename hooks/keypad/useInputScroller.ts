@@ -7,12 +7,12 @@ interface InputScroller {
   scrollRef: RefObject<KeyboardAwareScrollViewRef | null>;
   /** For a view that starts at the top of the scrolling content. */
   contentRef: RefObject<View | null>;
-  /** Scrolls down if `input` lies below the visible part of the content. */
+  /** Scrolls by the shortest distance that makes `input` visible. */
   scrollToInput: (input: TextInput | null) => Promise<void>;
 }
 
-/** Room for the line of text below a field. */
-const BOTTOM_CLEARANCE = 32;
+/** Room for a field's label and the line of text below it. */
+const CLEARANCE = 32;
 
 export function useInputScroller(): InputScroller {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -26,9 +26,12 @@ export function useInputScroller(): InputScroller {
     const [viewport, content, field] = await Promise.all(
       [scrollView, contentRef.current, input].map(measureEdges),
     );
-    const overflow = field.bottom + BOTTOM_CLEARANCE - viewport.bottom;
-    if (overflow > 0) {
-      scrollRef.current?.scrollTo({y: viewport.top - content.top + overflow});
+    const offset = viewport.top - content.top;
+    const minOffset = offset + field.bottom + CLEARANCE - viewport.bottom;
+    const maxOffset = offset + field.top - CLEARANCE - viewport.top;
+    const targetOffset = Math.max(minOffset, Math.min(offset, maxOffset), 0);
+    if (targetOffset !== offset) {
+      scrollRef.current?.scrollTo({y: targetOffset});
     }
   }, []);
 

@@ -18,7 +18,7 @@ import {useIncrementalTask} from './useIncrementalTask';
 import type {TaskRun} from './useIncrementalTask';
 
 /** The typed ends of a range. An empty end stands for `DEFAULT_RANGE`'s. */
-export interface RangeInput {
+interface RangeInput {
   min?: string;
   max?: string;
 }

@@ -11,7 +11,7 @@ export const multiCache: Translation<typeof source> = {
     summary_other: '{{count}} Projekte · {{name}}',
   },
   list: {
-    subtitle: 'Deine Projekte auf diesem Handy',
+    subtitle: 'Deine Projekte',
     new: 'Neues Projekt',
     start: 'Projekt anlegen',
     emptyTitle: 'Noch keine Projekte',
@@ -79,6 +79,7 @@ export const multiCache: Translation<typeof source> = {
     ofFormula: 'Variablen der Formel',
     ofProject: 'Variablen aller Stationen',
     ofStage: 'Variablen der Station',
+    others: 'Weitere Variablen',
     showAll: 'A–Z zeigen',
     showFewer: 'Weniger',
     valueOf: 'Wert von {{name}}',
@@ -164,6 +165,7 @@ export const multiCache: Translation<typeof source> = {
     tooManyCombinations:
       'Das sind mehr als {{limit, number}} Kombinationen. Verkleinere einen Bereich.',
     filters: 'Eingrenzen (optional)',
+    noFilter: 'Beliebig',
     checksum: 'Prüfsumme',
     invalidChecksum: 'Gib eine ganze Zahl ein.',
     checksumKind: 'Die Prüfsumme addiert',
@@ -173,6 +175,7 @@ export const multiCache: Translation<typeof source> = {
     pick: 'Tippe auf einen Kandidaten, um seine Werte zu übernehmen',
     pickFromFirst:
       'Die ersten {{limit}}. Tippe auf einen, um seine Werte zu übernehmen',
+    filledIn: 'Übernommen: {{values}}',
     backToFormula: 'Zurück zur Formel',
     unavailable: {
       'no-position': {

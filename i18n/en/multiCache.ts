@@ -74,6 +74,7 @@ export const multiCache = {
     ofFormula: 'Variables in this formula',
     ofProject: 'Variables of all stages',
     ofStage: 'Variables of this stage',
+    others: 'Other variables',
     showAll: 'Show A–Z',
     showFewer: 'Show fewer',
     valueOf: 'Value of {{name}}',
@@ -157,6 +158,7 @@ export const multiCache = {
     tooManyCombinations:
       'That is more than {{limit, number}} combinations. Narrow a range.',
     filters: 'Narrow it down (optional)',
+    noFilter: 'Any',
     checksum: 'Checksum',
     invalidChecksum: 'Enter a whole number.',
     checksumKind: 'The checksum adds up',
@@ -165,6 +167,7 @@ export const multiCache = {
     center: 'From this point',
     pick: 'Tap a candidate to fill in its values',
     pickFromFirst: 'The first {{limit}}. Tap one to fill in its values',
+    filledIn: 'Filled in: {{values}}',
     backToFormula: 'Back to the formula',
     unavailable: {
       'no-position': {

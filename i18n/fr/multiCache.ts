@@ -12,7 +12,7 @@ export const multiCache: Translation<typeof source> = {
     summary_other: '{{count}} projets · {{name}}',
   },
   list: {
-    subtitle: 'Vos projets, sur ce téléphone',
+    subtitle: 'Vos projets',
     new: 'Nouveau projet',
     start: 'Créer un projet',
     emptyTitle: 'Aucun projet',
@@ -83,6 +83,7 @@ export const multiCache: Translation<typeof source> = {
     ofFormula: 'Variables de la formule',
     ofProject: 'Variables des étapes',
     ofStage: 'Variables de l’étape',
+    others: 'Autres variables',
     showAll: 'Afficher A–Z',
     showFewer: 'Réduire',
     valueOf: 'Valeur de {{name}}',
@@ -169,6 +170,7 @@ export const multiCache: Translation<typeof source> = {
     tooManyCombinations:
       'Cela dépasse {{limit, number}} combinaisons. Réduisez une plage.',
     filters: 'Affiner (facultatif)',
+    noFilter: 'Libre',
     checksum: 'Somme de contrôle',
     invalidChecksum: 'Saisissez un nombre entier.',
     checksumKind: 'La somme porte sur',
@@ -178,6 +180,7 @@ export const multiCache: Translation<typeof source> = {
     pick: 'Touchez un candidat pour reprendre ses valeurs',
     pickFromFirst:
       'Les {{limit}} premiers. Touchez-en un pour reprendre ses valeurs',
+    filledIn: 'Valeurs reprises\u00a0: {{values}}',
     backToFormula: 'Retour à la formule',
     unavailable: {
       'no-position': {

@@ -14,7 +14,7 @@ import {
   setProjects,
 } from '../slices/projectsSlice';
 
-export type SaveResult = Result<null, {code: 'storage-full'}>;
+type SaveResult = Result<null, {code: 'storage-full'}>;
 
 /** Adds all of `newProjects`, whose ids must be unused, or none of them. */
 export function addProjects(

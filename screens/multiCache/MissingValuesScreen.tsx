@@ -6,17 +6,21 @@ import {Button} from '../../components/common/Button';
 import {EmptyState} from '../../components/common/EmptyState';
 import {ScrollScreen} from '../../components/common/ScrollScreen';
 import {CandidateSearchView} from '../../components/multiCache/search/CandidateSearchView';
+import {formatCandidateValues} from '../../components/multiCache/search/formatCandidateValues';
 import {applyCandidate} from '../../domain/multiCache/projectEdits';
 import type {Candidate} from '../../domain/multiCache/search/searchCandidates';
 import {findSearchTarget} from '../../domain/multiCache/search/searchTarget';
 import {useProject} from '../../hooks/multiCache/useProject';
 import type {ToolsScreenProps} from '../../navigation/routes';
+import {useAppDispatch} from '../../redux/hooks';
+import {showToast} from '../../redux/slices/toastSlice';
 
 export function MissingValuesScreen({
   navigation,
   route,
 }: ToolsScreenProps<'MissingValues'>): ReactElement | null {
   const {t} = useTranslation();
+  const dispatch = useAppDispatch();
   const {projectId, stageId} = route.params;
   const editor = useProject(projectId);
   const target = useMemo(
@@ -26,11 +30,18 @@ export function MissingValuesScreen({
   const pickCandidate = useCallback(
     (candidate: Candidate) => {
       navigation.goBack();
-      editor?.updateProject(project =>
-        applyCandidate(project, stageId, candidate),
-      );
+      if (
+        editor?.updateProject(project =>
+          applyCandidate(project, stageId, candidate),
+        )
+      ) {
+        const values = formatCandidateValues(candidate);
+        dispatch(
+          showToast({message: t('multiCache.search.filledIn', {values})}),
+        );
+      }
     },
-    [editor, navigation, stageId],
+    [dispatch, editor, navigation, stageId, t],
   );
   if (!editor || !target) {
     return null;

@@ -74,5 +74,5 @@ export function FormulaField({
 }
 
 const styles = StyleSheet.create({
-  input: {minHeight: 72, verticalAlign: 'top'},
+  input: {minHeight: 72, maxHeight: 280, verticalAlign: 'top'},
 });

@@ -27,7 +27,7 @@ export function FiltersCard({
       <TextField
         kind="integer"
         label={t('multiCache.search.checksum')}
-        placeholder="42"
+        placeholder={t('multiCache.search.noFilter')}
         value={inputs.checksum}
         error={
           hasInvalidChecksum ? t('multiCache.search.invalidChecksum') : null
@@ -48,7 +48,7 @@ export function FiltersCard({
       )}
       <MeasurementField
         label={t('multiCache.search.radius')}
-        placeholder="500"
+        placeholder={t('multiCache.search.noFilter')}
         text={inputs.radius}
         unit={inputs.radiusUnit}
         units={LENGTH_UNITS}

@@ -57,6 +57,7 @@ export function SearchStatusCard({
       markers: candidates.map(candidate => ({
         point: candidate.point,
         label: formatCandidateValues(candidate),
+        isDot: true,
       })),
     });
   }

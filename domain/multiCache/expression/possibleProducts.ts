@@ -3,7 +3,7 @@ import {listNodes} from './expression';
 import type {Expression, VariableValues} from './expression';
 
 /** A numeral such as `2A`: read as digits, but algebra would multiply. */
-export interface PossibleProduct {
+interface PossibleProduct {
   /** As written: `2A`. */
   text: string;
   /** As read: `23`. Null while a variable has no digits. */

@@ -13,7 +13,7 @@ import {
 } from './axisTable';
 import type {AxisTable, Dimension} from './axisTable';
 
-export const MAX_UNKNOWN_COUNT = 6;
+const MAX_UNKNOWN_COUNT = 6;
 export const MAX_UNKNOWN_VALUE = 9999;
 /** Bounds the two axis tables at 12 MB each. */
 export const MAX_COMBINATION_COUNT = 1_000_000;
@@ -45,7 +45,7 @@ export interface SearchSpace {
   tables: AxisTable[];
 }
 
-export interface SearchProblemError {
+interface SearchProblemError {
   code: 'no-position' | 'no-unknown' | 'too-many-unknowns' | 'invalid-variable';
 }
 

@@ -2,7 +2,7 @@ import type {LatLon} from '../../coordinates/types';
 import type {ProjectSolution} from '../solveProject';
 import {createSearchProblem} from './searchSpace';
 
-export interface SearchTarget {
+interface SearchTarget {
   problem: ReturnType<typeof createSearchProblem>;
   pendingLines: readonly string[];
   /** The point of the last solved stage before the target. */

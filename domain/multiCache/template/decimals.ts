@@ -2,7 +2,7 @@
 import type {TextRange} from '../formulaError';
 import type {TemplateAxis} from './parseTemplate';
 
-export const MINUTE_DECIMAL_COUNT = 3;
+const MINUTE_DECIMAL_COUNT = 3;
 
 export interface DecimalsWarning {
   code: 'too-few-decimals' | 'too-many-decimals';
@@ -14,7 +14,7 @@ export interface DecimalsWarning {
  * and 506. Unless a group ends the decimals, the last two are the same.
  */
 export const PADDINGS = ['trailing', 'leading', 'beforeLastGroup'] as const;
-export type Padding = (typeof PADDINGS)[number];
+type Padding = (typeof PADDINGS)[number];
 
 const DECIMALS_INDEX = 2;
 

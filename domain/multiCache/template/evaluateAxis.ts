@@ -7,7 +7,7 @@ import type {TemplateAxis, TemplateField} from './parseTemplate';
 /** Stands for a variable or group that has no digits yet. */
 export const UNKNOWN_DIGITS = '?';
 
-export interface AxisEvaluation {
+interface AxisEvaluation {
   /** The digits of each field. */
   fieldDigits: string[];
   /** The first error that does not depend on a missing variable. */

@@ -3,7 +3,7 @@ import {findMatches} from '../findMatches';
 import type {TextRange} from '../formulaError';
 
 /** O is east in German (Ost) and west in French (ouest). */
-export type HemisphereLetter = Hemisphere | 'O';
+type HemisphereLetter = Hemisphere | 'O';
 
 export interface HemisphereMarker {
   letter: HemisphereLetter;
