@@ -49,6 +49,12 @@ describe('parseBackup', () => {
     expect(result.value).toEqual([PROJECT]);
   });
 
+  it('reads a backup that a note app put below a title and into a code fence', () => {
+    const text = ['# Cachette', '```json', BACKUP_TEXT, '```'].join('\n');
+
+    expect(parseBackup(text).value).toEqual([PROJECT]);
+  });
+
   it.each([
     ['a blank file', ' \n', 'empty-file'],
     ['plain text', 'A = number of windows', 'not-a-backup'],

@@ -57,8 +57,8 @@ export function parseBackup(
   }
   let json: unknown;
   try {
-    // `trim` also removes a byte order mark.
-    json = JSON.parse(text.trim());
+    // Editors and note apps add a byte order mark, a title or a code fence.
+    json = JSON.parse(text.slice(text.indexOf('{'), text.lastIndexOf('}') + 1));
   } catch {
     return createFailure({code: classifySyntaxError(text)});
   }

@@ -84,6 +84,9 @@ describe('a formula', () => {
     'n47 22.abc e008 32.def',
     'N 47° 22.[a][b][c] E 008° 32.[i][u]1',
     'N 47° 22.(A + B + C) * 2 E 008° 32.(A * B) - 12',
+    'N 47° 22.123 + abc E 008° 32.456 + def',
+    'N 47° 22.ABC E 008° 32.(A) (B) (C) (D+1)',
+    'N 47° 22.ABC plus 12 E 008° 32.DEF minus 34',
     'N 47° 22.(100+23) E 008° 32.456',
     'E 008° 32.DEF N 47° 22.ABC',
     'nord 47° 22.ABC est 008° 32.DEF',
@@ -100,7 +103,7 @@ describe('a formula', () => {
   });
 
   it.each([
-    'N 47° 22.(A²)BC E 008° 32.(B^2)1',
+    'N 47° 22.(A!)BC E 008° 32.√B12',
     'N 47° 22.(Quersumme A) B C E 008° 32.D E F',
     'N 47° 22.(A+B(C) E 008° 32.DEF',
     'N 47° 22.A+B)(C)D E 008° 32.DEF',

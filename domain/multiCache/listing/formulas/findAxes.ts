@@ -24,7 +24,11 @@ const PREFIX = new RegExp(
   'y',
 );
 const SUFFIX = new RegExp(` ?${HEMISPHERE}(?!\\w)`, 'y');
-const POSSIBLE_START = /\b[NSEWOnsewo\d]|[NS](?= ?\d\d)|-(?=\d)/g;
+/** A hemisphere, also directly after a word, or a number. */
+const POSSIBLE_START = new RegExp(
+  `\\b(?=[NSEWOnsewo\\d])(?:\\d|${PREFIX.source})|[NS] ?\\d\\d|-\\d`,
+  'g',
+);
 
 /** Lists every latitude, longitude and grid pair of the normalized `text`. */
 export function findAxes(text: string): AxisMatch[] {

@@ -15,8 +15,8 @@ const MAX_CHUNK_SLOT_COUNT = 12;
 const LETTERS = /[A-Z]?[a-zà-ÿß]+|[A-ZÀ-Ý]/y;
 /** As in `N47°22.ABCE008°32.DEF`. */
 const ATTACHED_LONGITUDE = /[EWO](?: ?\d{1,3} ?°|0\d\d \d)/y;
-/** The evaluator rejects these, but without them the formula would be another. */
-const UNSUPPORTED_SYMBOL = /[²³√]|[!)\]}](?=[\dA-Z]\b|[\d([{])/y;
+/** An exponent, a factorial or a stray bracket. Without it, the formula would be another. */
+const SLOT_SUFFIX = /[²³]|[!)\]}](?=[\dA-Z]\b|[\d([{])/y;
 const BRACKETED_COORDINATE = /. ?[NS] ?\d\d[ °.]/y;
 const WORD_IN_GROUP = /[a-zà-ÿ]{4}|[a-z]{2} [^x\W]|^.[CQ]S[ :]*\d+.$/;
 
@@ -42,7 +42,7 @@ export function scanChunk(
     if (!slots) {
       break;
     }
-    scan.end = slots.end + matchAt(UNSUPPORTED_SYMBOL, text, slots.end).length;
+    scan.end = slots.end + matchAt(SLOT_SUFFIX, text, slots.end).length;
     scan.slotCount += slots.slotCount;
   }
   return scan;

@@ -7,7 +7,8 @@ import {matchAt} from '../matchAt';
 import {isOpeningBracket, scanChunk} from './scanChunk';
 import type {Scan} from './scanChunk';
 
-const MAX_CHUNK_COUNT = 40;
+/** Bounds the work. A field with this many chunks is too long for a formula. */
+const MAX_CHUNK_COUNT = 100;
 
 const DEGREES_WITH_SIGN = /(?:\d ?|[A-Z]|[([][^)\]]{1,20}[)\]] ?){1,3} ?°/;
 const DEGREES_WITHOUT_SIGN =
@@ -17,9 +18,9 @@ const AXIS_START = new RegExp(
   'y',
 );
 
-const OPERATOR = /'? ?[+*/·^-] ?| [x:] |:/y;
-/** A cache code or a word in capitals. */
-const LONG_WORD = /[A-Z]\w{4}/y;
+const OPERATOR = /'? ?(?:[+*]\s?|[/·^-] ?)| (?:[x:]|plus|minus|moins) |:/y;
+const CHECKSUM = /^\(\d\d+\)$/;
+const CALCULATION = /^[([{].*[+*/-]/;
 const OPERAND_DECIMALS = /\.[\dA-Z]+\b/y;
 /** What follows a letter or number that belongs to the sentence. */
 const SENTENCE_CONTINUATION = / ?[=:]| ?[A-ZÀ-Ý]?[a-zà-ÿ]|'[a-z]|\) [A-Z]/y;
@@ -58,16 +59,21 @@ function scanOperation(text: string, scan: Scan): Scan | null {
   if (operator === '' || isAxisStart(text, start)) {
     return null;
   }
-  const {end} = scanChunk(text, start, 1);
-  // In `32.DEF - 15 m from the path`, the dash is punctuation.
-  const isPunctuation =
-    /[:/·-] /.test(operator) &&
-    /^(?:\d+m?|[a-z])$/i.test(text.slice(start, end)) &&
-    matchAt(SENTENCE_CONTINUATION, text, end) !== '';
-  if (end === start || isPunctuation || matchAt(LONG_WORD, text, start)) {
-    return null;
-  }
-  return {...scan, end: end + matchAt(OPERAND_DECIMALS, text, end).length};
+  const {end} = scanChunk(text, start, operator.includes('+') ? 3 : 1);
+  const isPunctuation = /[:/·-] /.test(operator) && isProse(text, start, end);
+  return end === start || isPunctuation
+    ? null
+    : {...scan, end: end + matchAt(OPERAND_DECIMALS, text, end).length};
+}
+
+/** True for the chunk after the dash of `32.DEF - 15 m away` and `32.DEF - GC12345`. */
+function isProse(text: string, start: number, end: number): boolean {
+  const chunk = text.slice(start, end);
+  return (
+    /^[A-Z]\w{4}/.test(chunk) ||
+    (/^(?:\d+m?|[a-z])$/i.test(chunk) &&
+      matchAt(SENTENCE_CONTINUATION, text, end) !== '')
+  );
 }
 
 /** Extends `scan` past a space, while the field has slots left. */
@@ -85,12 +91,12 @@ function scanSpacedChunks(
   const {end, slotCount} = scanChunk(text, start, 1);
   const longerScan = {end, slotCount: scan.slotCount + slotCount};
   const chunk = text.slice(start, end);
-  // A number in brackets is a checksum.
-  if (/^(?:\(\d\d+\))?$/.test(chunk)) {
+  if (slotCount === 0 || CHECKSUM.test(chunk)) {
     return null;
   }
+  // A surplus calculation stays: without it, the formula would give a wrong point.
   if (longerScan.slotCount > expectedSlotCount) {
-    return null;
+    return gap === ' ' && CALCULATION.test(chunk) ? longerScan : null;
   }
   // A table may give each slot a cell.
   if (gap === '\t' && slotCount === 1 && text[scan.end - 2] === '\t') {

@@ -82,7 +82,7 @@ function selectCandidates(
     }
     const question = readQuestion(createMarkerSite(prose, markers, index));
     if (question !== '') {
-      const isWeak = rank > RANKS.explicit && !asksForNumber(question);
+      const isWeak = marker.role === 'embedded' && !asksForNumber(question);
       const candidate = {
         question,
         rank: isWeak ? rank + STATEMENT_PENALTY : rank,

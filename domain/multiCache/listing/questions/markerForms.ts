@@ -33,7 +33,7 @@ const CLAUSE_START =
 const VALUE_PHRASE = /\b(?:value of|wert(?: von| für)?|valeur de|dabei ist) $/i;
 const QUESTION_CAPTION = /\b(?:question|clue|frage|aufgabe|indice|variable) $/i;
 const STAGE_CAPTION = new RegExp(`^(?:${STAGE_WORD.source}) $`, 'i');
-const HANDOVER =
+const ASSIGNMENT_VERB =
   /\b(?:is|be|as|it|this|gives|your?|ist|sei|als|ergibt|est|sera|donne) $/;
 
 const COPULA =
@@ -112,18 +112,21 @@ export const MARKER_FORMS: readonly MarkerForm[] = [
     before: QUESTION_CAPTION,
     after: CAPTION_END,
   },
+  // Stage A - How many windows?
   {
     role: 'leading',
     rank: 'possible',
     before: STAGE_CAPTION,
     after: CAPTION_END,
   },
+  // A How many windows?
   {
     role: 'leading',
     rank: 'possible',
     before: LINE_START,
     after: /^ (?=[A-Z][a-z])/,
   },
+  // A, alone on the line above its question
   {
     role: 'leading',
     rank: 'possible',
@@ -147,7 +150,9 @@ export const MARKER_FORMS: readonly MarkerForm[] = [
   // Collect A, B and C.
   {role: 'embedded', rank: 'unlikely', variable: /^\w(?:,| \w\w)/},
   // The number of windows gives A.
-  {role: 'embedded', rank: 'probable', before: HANDOVER},
+  {role: 'embedded', rank: 'probable', before: ASSIGNMENT_VERB},
+  // It was built in 18AB.
   {role: 'embedded', rank: 'probable', variable: /^\w{2,4}$|\d/},
+  // There are A windows.
   {role: 'embedded', rank: 'possible'},
 ];
