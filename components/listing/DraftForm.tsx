@@ -92,7 +92,7 @@ export function DraftForm({
         <TextField
           multiline
           kind="prose"
-          label={t('listing.review.notes')}
+          label={t('multiCache.project.notes')}
           value={draft.notes}
           maxLength={MAX_NOTES_LENGTH}
           hint={

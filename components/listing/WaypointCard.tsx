@@ -22,7 +22,7 @@ interface WaypointCardProps {
 }
 
 export const WaypointCard = memo(function WaypointCardView({
-  waypoint: {template, name, role, isFormula},
+  waypoint: {template, name, role, isFormula, error},
   index,
   onEdit,
 }: WaypointCardProps): ReactElement {
@@ -38,6 +38,11 @@ export const WaypointCard = memo(function WaypointCardView({
         label={label}
         value={template}
         maxLength={MAX_TEMPLATE_LENGTH}
+        error={
+          error && role !== 'skipped'
+            ? t(`multiCache.errors.${error.code}`)
+            : null
+        }
         onChangeText={text =>
           onEdit(draft => setWaypointTemplate(draft, index, text))
         }

@@ -4,20 +4,20 @@ import type {MenuItem} from '../../components/common/MenuSheet';
 import {useAppDispatch, useAppSelector} from '../../redux/hooks';
 import {selectProjectCount} from '../../redux/slices/projectsSlice';
 import {showToast} from '../../redux/slices/toastSlice';
-import {shareBackup} from '../../redux/thunks/backupThunks';
-import {useExternalAction} from '../useExternalAction';
+import {createBackupFile} from '../../redux/thunks/backupThunks';
+import {useShareFile} from './useShareFile';
 
 export function useBackupItem(): MenuItem {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const runExternalAction = useExternalAction();
+  const shareFile = useShareFile();
   const projectCount = useAppSelector(selectProjectCount);
 
   function handlePress(): void {
     if (projectCount === 0) {
       dispatch(showToast({message: t('exchange.backup.empty'), isError: true}));
     } else {
-      runExternalAction(() => dispatch(shareBackup()));
+      shareFile(dispatch(createBackupFile()));
     }
   }
 

@@ -10,8 +10,7 @@ import type {MultiCacheProject} from '../../domain/multiCache/project';
 import type {ProjectSolution} from '../../domain/multiCache/solveProject';
 import {useAppDispatch} from '../../redux/hooks';
 import {showToast} from '../../redux/slices/toastSlice';
-import {useExternalAction} from '../useExternalAction';
-import {useServices} from '../useServices';
+import {useShareFile} from './useShareFile';
 
 export function useShareGpxItem(
   project: MultiCacheProject,
@@ -19,11 +18,10 @@ export function useShareGpxItem(
 ): MenuItem {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {fileService} = useServices();
-  const runExternalAction = useExternalAction();
+  const shareFile = useShareFile();
   const waypoints = listSolvedWaypoints(solution, {
-    finalName: t('exchange.gpx.finalName'),
-    formatStageName: number => t('exchange.gpx.stageName', {number}),
+    finalName: t('multiCache.stages.final'),
+    formatStageName: number => t('multiCache.stages.numbered', {number}),
   });
 
   function handlePress(): void {
@@ -31,13 +29,11 @@ export function useShareGpxItem(
       dispatch(showToast({message: t('exchange.gpx.empty'), isError: true}));
       return;
     }
-    runExternalAction(() =>
-      fileService.shareFile({
-        fileName: formatGpxFileName(project.name),
-        mimeType: 'application/gpx+xml',
-        content: formatGpx(project, waypoints),
-      }),
-    );
+    shareFile({
+      fileName: formatGpxFileName(project.name),
+      mimeType: 'application/gpx+xml',
+      content: formatGpx(project, waypoints),
+    });
   }
 
   return {

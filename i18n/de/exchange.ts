@@ -3,15 +3,13 @@ import type {Translation} from '../types';
 
 export const exchange: Translation<typeof source> = {
   menu: 'Import und Export',
+  shareFailed:
+    'Die Datei ließ sich nicht teilen. Prüfe, ob genug Speicher frei ist.',
   gpx: {
     title: 'Als GPX teilen',
-    description_one:
-      '{{count}} gelöster Wegpunkt, für GPS-Gerät oder Karten-App',
-    description_other:
-      '{{count}} gelöste Wegpunkte, für GPS-Gerät oder Karten-App',
+    description_one: '{{count}} gelöster Wegpunkt und deine Notizen',
+    description_other: '{{count}} gelöste Wegpunkte und deine Notizen',
     empty: 'Noch kein Wegpunkt hat eine eindeutige Position',
-    finalName: 'Final',
-    stageName: 'Station {{number}}',
   },
   backup: {
     title: 'Sichern',

@@ -4,7 +4,7 @@ import type {Translation} from '../types';
 export const listing: Translation<typeof source> = {
   paste: {
     title: 'Listing einfügen',
-    subtitle: 'Macht aus dem Listing ein Projekt',
+    subtitle: 'Vom Listing zum Projekt',
     label: 'Listing',
     placeholder: 'Kopiere die Beschreibung des Caches und füge sie hier ein.',
     continue: 'Weiter',
@@ -12,7 +12,7 @@ export const listing: Translation<typeof source> = {
       'empty-clipboard':
         'In der Zwischenablage ist kein Text. Kopiere zuerst das Listing.',
       'too-long':
-        'Nicht eingefügt: Der Text hat {{amount}} Zeichen, erlaubt sind {{limit}}. Kopiere nur die Beschreibung.',
+        'Nicht eingefügt: Der Text hat {{amount, number}} Zeichen, erlaubt sind {{limit, number}}. Kopiere nur die Beschreibung.',
       'nothing-found':
         'Keine Koordinaten oder Fragen gefunden. Prüfe, ob du die ganze Beschreibung kopiert hast.',
       'too-many-waypoints':
@@ -34,7 +34,6 @@ export const listing: Translation<typeof source> = {
     questionCount_one: '{{count}} Frage',
     questionCount_other: '{{count}} Fragen',
     name: 'Projektname',
-    defaultName: 'Importierter Multi',
     waypoints: 'Stationen und Final',
     formula: 'Formel {{number}}',
     coordinates: 'Koordinaten {{number}}',
@@ -52,9 +51,8 @@ export const listing: Translation<typeof source> = {
     question: 'Frage zu {{name}}',
     noQuestion: 'Keine gefunden. Du kannst sie ergänzen.',
     calculated: '{{name}} wird automatisch berechnet.',
-    notes: 'Notizen',
     notesLimit:
-      'Das Listing steht nicht in den Notizen: Es hat {{length}} Zeichen, Platz ist für {{maxLength}}.',
+      'Das Listing steht nicht in den Notizen: Es hat {{length, number}} Zeichen, Platz ist für {{maxLength, number}}.',
     tooLong:
       'Bitte kürzen: Das sind {{length}} Zeichen, erlaubt sind {{maxLength}}.',
     create: 'Projekt anlegen',

@@ -1,12 +1,12 @@
 export const exchange = {
   menu: 'Import and export',
+  shareFailed:
+    'The file could not be shared. Check that the phone has free space.',
   gpx: {
     title: 'Share as GPX',
-    description_one: '{{count}} solved waypoint, for a GPS or map app',
-    description_other: '{{count}} solved waypoints, for a GPS or map app',
+    description_one: '{{count}} solved waypoint and your notes',
+    description_other: '{{count}} solved waypoints and your notes',
     empty: 'No waypoint has a definite position yet',
-    finalName: 'Final',
-    stageName: 'Stage {{number}}',
   },
   backup: {
     title: 'Back up',

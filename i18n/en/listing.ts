@@ -9,7 +9,7 @@ export const listing = {
       'empty-clipboard':
         'There is no text on the clipboard. Copy the listing first.',
       'too-long':
-        'Not pasted: the text has {{amount}} characters, and the limit is {{limit}}. Copy only the description.',
+        'Not pasted: the text has {{amount, number}} characters, and the limit is {{limit, number}}. Copy only the description.',
       'nothing-found':
         'No coordinates or questions found. Check that you copied the whole description.',
       'too-many-waypoints':
@@ -31,7 +31,6 @@ export const listing = {
     questionCount_one: '{{count}} question',
     questionCount_other: '{{count}} questions',
     name: 'Project name',
-    defaultName: 'Imported multi',
     waypoints: 'Stages and final',
     formula: 'Formula {{number}}',
     coordinates: 'Coordinates {{number}}',
@@ -48,9 +47,8 @@ export const listing = {
     question: 'Question for {{name}}',
     noQuestion: 'None found. You can add it.',
     calculated: '{{name}} will be calculated for you.',
-    notes: 'Notes',
     notesLimit:
-      'The listing is not copied here: it has {{length}} characters, and notes hold {{maxLength}}.',
+      'The listing is not copied here: it has {{length, number}} characters, and notes hold {{maxLength, number}}.',
     tooLong:
       'Shorten this: it has {{length}} characters, and the limit is {{maxLength}}.',
     create: 'Create project',

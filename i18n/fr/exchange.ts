@@ -3,16 +3,14 @@ import type {Translation} from '../types';
 
 export const exchange: Translation<typeof source> = {
   menu: 'Import et export',
+  shareFailed:
+    'Le fichier n’a pas pu être partagé. Vérifiez l’espace libre du téléphone.',
   gpx: {
     title: 'Partager en GPX',
-    description_one: '{{count}} point résolu, pour un GPS ou une app de cartes',
-    description_many:
-      '{{count}} points résolus, pour un GPS ou une app de cartes',
-    description_other:
-      '{{count}} points résolus, pour un GPS ou une app de cartes',
+    description_one: '{{count}} point résolu et vos notes',
+    description_many: '{{count}} points résolus et vos notes',
+    description_other: '{{count}} points résolus et vos notes',
     empty: 'Aucun point n’a encore de position certaine',
-    finalName: 'Finale',
-    stageName: 'Étape {{number}}',
   },
   backup: {
     title: 'Sauvegarder',

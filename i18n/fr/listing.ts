@@ -4,7 +4,7 @@ import type {Translation} from '../types';
 export const listing: Translation<typeof source> = {
   paste: {
     title: 'Coller une description',
-    subtitle: 'Crée un projet à partir de la page de la cache',
+    subtitle: 'De la page de la cache au projet',
     label: 'Description',
     placeholder: 'Copiez la description de la cache et collez-la ici.',
     continue: 'Continuer',
@@ -12,7 +12,7 @@ export const listing: Translation<typeof source> = {
       'empty-clipboard':
         'Le presse-papiers ne contient pas de texte. Copiez d’abord la description.',
       'too-long':
-        'Texte non collé\u00a0: il compte {{amount}} caractères, pour une limite de {{limit}}. Ne copiez que la description.',
+        'Texte non collé\u00a0: il compte {{amount, number}} caractères, pour une limite de {{limit, number}}. Ne copiez que la description.',
       'nothing-found':
         'Ni coordonnées ni questions trouvées. Vérifiez que vous avez copié toute la description.',
       'too-many-waypoints':
@@ -36,7 +36,6 @@ export const listing: Translation<typeof source> = {
     questionCount_many: '{{count}} questions',
     questionCount_other: '{{count}} questions',
     name: 'Nom du projet',
-    defaultName: 'Multi importée',
     waypoints: 'Étapes et finale',
     formula: 'Formule {{number}}',
     coordinates: 'Coordonnées {{number}}',
@@ -54,9 +53,8 @@ export const listing: Translation<typeof source> = {
     question: 'Question pour {{name}}',
     noQuestion: 'Non trouvée. Vous pouvez l’ajouter.',
     calculated: '{{name}} sera calculé automatiquement.',
-    notes: 'Notes',
     notesLimit:
-      'La description n’est pas reprise ici\u00a0: elle compte {{length}} caractères, pour une limite de {{maxLength}}.',
+      'La description n’est pas reprise ici\u00a0: elle compte {{length, number}} caractères, pour une limite de {{maxLength, number}}.',
     tooLong:
       'À raccourcir\u00a0: {{length}} caractères, pour une limite de {{maxLength}}.',
     create: 'Créer le projet',

@@ -9,7 +9,7 @@ import {planRestore} from '../../domain/multiCache/exchange/planRestore';
 import type {RestorePlan} from '../../domain/multiCache/exchange/planRestore';
 import {createFailure, createSuccess} from '../../domain/result';
 import type {Result} from '../../domain/result';
-import type {FilePickResult} from '../../services/FileService';
+import type {FilePickResult, TextFile} from '../../services/FileService';
 import type {AppThunk} from '../createStore';
 import {persistedProjects, selectProjects} from '../slices/projectsSlice';
 import {addProjects} from './projectThunks';
@@ -26,14 +26,13 @@ export interface RestoreReport {
 
 type CopyNameFormatter = (name: string) => string;
 
-/** Offers all projects as one file in the share sheet. */
-export function shareBackup(): AppThunk<Promise<void>> {
-  return (_dispatch, getState, {fileService}) =>
-    fileService.shareFile({
-      fileName: formatBackupFileName(new Date()),
-      mimeType: 'application/json',
-      content: formatBackup(selectProjects(getState())),
-    });
+/** Returns one file with all projects. */
+export function createBackupFile(): AppThunk<TextFile> {
+  return (_dispatch, getState) => ({
+    fileName: formatBackupFileName(new Date()),
+    mimeType: 'application/json',
+    content: formatBackup(selectProjects(getState())),
+  });
 }
 
 /** Adds the projects of a file that the user picks. Resolves to null if none is picked. */

@@ -108,5 +108,12 @@ export function PasteListingScreen({
 }
 
 const styles = StyleSheet.create({
-  input: {minHeight: 200, maxHeight: 200, verticalAlign: 'top'},
+  // Unlike padding, a margin keeps scrolled text clear of the floating label.
+  input: {
+    minHeight: 176,
+    maxHeight: 176,
+    marginVertical: 14,
+    paddingVertical: 0,
+    verticalAlign: 'top',
+  },
 });

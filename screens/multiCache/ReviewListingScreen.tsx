@@ -36,14 +36,14 @@ export function ReviewListingScreen({
   const dispatch = useAppDispatch();
   const [, setListingText] = useListingText();
   const [initialDraft] = useState(() =>
-    createDraft(listing, t('listing.review.defaultName')),
+    createDraft(listing, t('multiCache.project.defaultName')),
   );
   const [draft, setDraft] = useState(initialDraft);
   const [refusal, setRefusal] = useState<Refusal | null>(null);
   const [backAction, setBackAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(draft !== initialDraft, ({data: {action}}) => {
-    // The reset of `leaveImport` discards nothing.
+    // The reset of `openProject` discards nothing.
     if (action.type === 'RESET') {
       navigation.dispatch(action);
     } else {
@@ -51,9 +51,14 @@ export function ReviewListingScreen({
     }
   });
 
-  function leaveImport(): void {
+  /** Back then leads to the project list. */
+  function openProject(projectId: string): void {
     navigation.reset({
-      routes: [{name: 'ToolList'}],
+      routes: [
+        {name: 'ToolList'},
+        {name: 'MultiCacheList'},
+        {name: 'MultiCacheProject', params: {projectId}},
+      ],
     });
   }
 
@@ -69,7 +74,7 @@ export function ReviewListingScreen({
       return;
     }
     setListingText('');
-    leaveImport();
+    openProject(project.value.id);
   }
 
   return (
