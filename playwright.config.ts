@@ -24,6 +24,19 @@ export default defineConfig({
       testDir: 'test/screenshots',
       testMatch: '*.spec.ts',
     },
+    {
+      name: 'bench',
+      testDir: 'bench/screens',
+      testMatch: '*.bench.ts',
+      timeout: 600_000,
+      use: {
+        launchOptions: {
+          ...CHROMIUM_LAUNCH_OPTIONS,
+          // Hermes is an interpreter, so the JIT compiler would flatter the times.
+          args: [...CHROMIUM_LAUNCH_OPTIONS.args, '--js-flags=--jitless'],
+        },
+      },
+    },
   ],
   webServer: {
     command: 'npm run dev',
