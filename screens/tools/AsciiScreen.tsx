@@ -3,11 +3,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {PickerField} from '../../components/common/PickerField';
-import {DirectionControl} from '../../components/tools/text/DirectionControl';
+import {CipherToolScreen} from '../../components/tools/text/CipherToolScreen';
 import {CIPHER_DRAFT_FIELDS} from '../../components/tools/text/draftFields';
 import {quoteToken} from '../../components/tools/text/textOutput';
 import type {TextOutput} from '../../components/tools/text/textOutput';
-import {TextToolScreen} from '../../components/tools/text/TextToolScreen';
 import {
   ASCII_BASES,
   decodeAscii,
@@ -46,7 +45,7 @@ export function AsciiScreen(): ReactElement {
   const [draft, updateDraft] = useToolDraft('Ascii', draftSchema);
   const isDecoding = draft.direction === 'decode';
   return (
-    <TextToolScreen
+    <CipherToolScreen
       title={t('tools.ascii.title')}
       subtitle={t('tools.ascii.subtitle')}
       help={t('tools.ascii.help')}
@@ -55,24 +54,18 @@ export function AsciiScreen(): ReactElement {
       }
       inputKind={isDecoding && draft.base !== 'hex' ? 'numericText' : 'ascii'}
       draft={draft}
-      onChangeText={text => updateDraft({text})}
+      onChangeDraft={updateDraft}
       createOutput={createOutput}
       controls={
-        <>
-          <DirectionControl
-            value={draft.direction}
-            onChange={direction => updateDraft({direction})}
-          />
-          <PickerField
-            label={t('tools.ascii.base')}
-            options={ASCII_BASES.map(value => ({
-              value,
-              label: t(`tools.shared.bases.${value}`),
-            }))}
-            value={draft.base}
-            onChange={base => updateDraft({base})}
-          />
-        </>
+        <PickerField
+          label={t('tools.ascii.base')}
+          options={ASCII_BASES.map(value => ({
+            value,
+            label: t(`tools.shared.bases.${value}`),
+          }))}
+          value={draft.base}
+          onChange={base => updateDraft({base})}
+        />
       }
     />
   );

@@ -5,11 +5,10 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {Chip} from '../../components/common/Chip';
 import {PickerField} from '../../components/common/PickerField';
-import {DirectionControl} from '../../components/tools/text/DirectionControl';
+import {CipherToolScreen} from '../../components/tools/text/CipherToolScreen';
 import {CIPHER_DRAFT_FIELDS} from '../../components/tools/text/draftFields';
 import {createTranscriptionOutput} from '../../components/tools/text/textOutput';
 import type {TextOutput} from '../../components/tools/text/textOutput';
-import {TextToolScreen} from '../../components/tools/text/TextToolScreen';
 import {
   BACON_ALPHABETS,
   decodeBacon,
@@ -43,7 +42,7 @@ export function BaconScreen(): ReactElement {
   const [draft, updateDraft] = useToolDraft('Bacon', draftSchema);
   const options = getOptions(draft);
   return (
-    <TextToolScreen
+    <CipherToolScreen
       title={t('tools.bacon.title')}
       subtitle={t('tools.bacon.subtitle')}
       help={t('tools.bacon.help')}
@@ -53,24 +52,18 @@ export function BaconScreen(): ReactElement {
           : EXAMPLE_TEXT
       }
       draft={draft}
-      onChangeText={text => updateDraft({text})}
+      onChangeDraft={updateDraft}
       createOutput={createOutput}
       controls={
-        <>
-          <DirectionControl
-            value={draft.direction}
-            onChange={direction => updateDraft({direction})}
-          />
-          <PickerField
-            label={t('tools.shared.alphabet')}
-            options={BACON_ALPHABETS.map(value => ({
-              value,
-              label: t(`tools.bacon.alphabets.${value}`),
-            }))}
-            value={draft.alphabet}
-            onChange={alphabet => updateDraft({alphabet})}
-          />
-        </>
+        <PickerField
+          label={t('tools.shared.alphabet')}
+          options={BACON_ALPHABETS.map(value => ({
+            value,
+            label: t(`tools.bacon.alphabets.${value}`),
+          }))}
+          value={draft.alphabet}
+          onChange={alphabet => updateDraft({alphabet})}
+        />
       }
       secondaryControls={
         <Chip

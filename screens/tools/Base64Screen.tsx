@@ -2,10 +2,9 @@ import type {TFunction} from 'i18next';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {DirectionControl} from '../../components/tools/text/DirectionControl';
+import {CipherToolScreen} from '../../components/tools/text/CipherToolScreen';
 import {CIPHER_DRAFT_FIELDS} from '../../components/tools/text/draftFields';
 import type {TextOutput} from '../../components/tools/text/textOutput';
-import {TextToolScreen} from '../../components/tools/text/TextToolScreen';
 import {decodeBase64, encodeBase64} from '../../domain/ciphers/base64';
 import type {Base64Error} from '../../domain/ciphers/base64';
 import {useToolDraft} from '../../hooks/useToolDraft';
@@ -37,21 +36,15 @@ export function Base64Screen(): ReactElement {
   const {t} = useTranslation();
   const [draft, updateDraft] = useToolDraft('Base64', draftSchema);
   return (
-    <TextToolScreen
+    <CipherToolScreen
       title={t('tools.base64.title')}
       subtitle={t('tools.base64.subtitle')}
       help={t('tools.base64.help')}
       example={EXAMPLES[draft.direction]}
       inputKind="ascii"
       draft={draft}
-      onChangeText={text => updateDraft({text})}
+      onChangeDraft={updateDraft}
       createOutput={createOutput}
-      controls={
-        <DirectionControl
-          value={draft.direction}
-          onChange={direction => updateDraft({direction})}
-        />
-      }
     />
   );
 }

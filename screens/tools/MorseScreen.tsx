@@ -4,11 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {MorseKeypad} from '../../components/tools/morse/MorseKeypad';
 import {SymbolTable} from '../../components/tools/SymbolTable';
-import {DirectionControl} from '../../components/tools/text/DirectionControl';
+import {CipherToolScreen} from '../../components/tools/text/CipherToolScreen';
 import {CIPHER_DRAFT_FIELDS} from '../../components/tools/text/draftFields';
 import {createTranscriptionOutput} from '../../components/tools/text/textOutput';
 import type {TextOutput} from '../../components/tools/text/textOutput';
-import {TextToolScreen} from '../../components/tools/text/TextToolScreen';
 import {
   applyMorseKey,
   decodeMorse,
@@ -46,21 +45,15 @@ export function MorseScreen(): ReactElement {
   const [draft, updateDraft] = useToolDraft('Morse', draftSchema);
   const isDecoding = draft.direction === 'decode';
   return (
-    <TextToolScreen
+    <CipherToolScreen
       title={t('tools.morse.title')}
       subtitle={t('tools.morse.subtitle')}
       help={t('tools.morse.help')}
       example={EXAMPLES[draft.direction]}
       inputKind={isDecoding ? 'numericText' : 'code'}
       draft={draft}
-      onChangeText={text => updateDraft({text})}
+      onChangeDraft={updateDraft}
       createOutput={createOutput}
-      controls={
-        <DirectionControl
-          value={draft.direction}
-          onChange={direction => updateDraft({direction})}
-        />
-      }
       footer={
         isDecoding && (
           <MorseKeypad
@@ -76,6 +69,6 @@ export function MorseScreen(): ReactElement {
         columnCount={3}
         meaningVariant="monoMedium"
       />
-    </TextToolScreen>
+    </CipherToolScreen>
   );
 }

@@ -3,11 +3,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {SymbolTable} from '../../components/tools/SymbolTable';
-import {DirectionControl} from '../../components/tools/text/DirectionControl';
+import {CipherToolScreen} from '../../components/tools/text/CipherToolScreen';
 import {CIPHER_DRAFT_FIELDS} from '../../components/tools/text/draftFields';
 import {createTranscriptionOutput} from '../../components/tools/text/textOutput';
 import type {TextOutput} from '../../components/tools/text/textOutput';
-import {TextToolScreen} from '../../components/tools/text/TextToolScreen';
 import {ValueListCard} from '../../components/tools/ValueListCard';
 import {
   decodeMultiTap,
@@ -47,26 +46,20 @@ export function PhoneKeypadScreen(): ReactElement {
   const {t} = useTranslation();
   const [draft, updateDraft] = useToolDraft('PhoneKeypad', draftSchema);
   return (
-    <TextToolScreen
+    <CipherToolScreen
       title={t('tools.phoneKeypad.title')}
       subtitle={t('tools.phoneKeypad.subtitle')}
       help={t('tools.phoneKeypad.help')}
       example={EXAMPLES[draft.direction]}
       inputKind={draft.direction === 'decode' ? 'numericText' : 'code'}
       draft={draft}
-      onChangeText={text => updateDraft({text})}
-      createOutput={createOutput}
-      controls={
-        <DirectionControl
-          value={draft.direction}
-          onChange={direction => updateDraft({direction})}
-        />
-      }>
+      onChangeDraft={updateDraft}
+      createOutput={createOutput}>
       <SymbolTable
         title={t('tools.phoneKeypad.keys')}
         entries={KEY_ENTRIES}
         columnCount={3}
       />
-    </TextToolScreen>
+    </CipherToolScreen>
   );
 }

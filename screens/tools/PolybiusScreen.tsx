@@ -6,11 +6,10 @@ import {z} from 'zod';
 import {PickerField} from '../../components/common/PickerField';
 import {TextField} from '../../components/common/TextField';
 import {PolybiusGrid} from '../../components/tools/polybius/PolybiusGrid';
-import {DirectionControl} from '../../components/tools/text/DirectionControl';
+import {CipherToolScreen} from '../../components/tools/text/CipherToolScreen';
 import {CIPHER_DRAFT_FIELDS} from '../../components/tools/text/draftFields';
 import {createTranscriptionOutput} from '../../components/tools/text/textOutput';
 import type {TextOutput} from '../../components/tools/text/textOutput';
-import {TextToolScreen} from '../../components/tools/text/TextToolScreen';
 import {
   createPolybiusSquare,
   decodePolybius,
@@ -46,7 +45,7 @@ export function PolybiusScreen(): ReactElement {
     [draft.size, draft.keyword],
   );
   return (
-    <TextToolScreen
+    <CipherToolScreen
       title={t('tools.polybius.title')}
       subtitle={t('tools.polybius.subtitle')}
       help={t('tools.polybius.help')}
@@ -55,15 +54,11 @@ export function PolybiusScreen(): ReactElement {
       }
       inputKind={isDecoding ? 'numericText' : 'code'}
       draft={draft}
-      onChangeText={text => updateDraft({text})}
+      onChangeDraft={updateDraft}
       onClear={() => updateDraft({text: '', keyword: ''})}
       createOutput={createOutput}
       controls={
         <>
-          <DirectionControl
-            value={draft.direction}
-            onChange={direction => updateDraft({direction})}
-          />
           <PickerField
             label={t('tools.shared.alphabet')}
             options={POLYBIUS_SIZES.map(value => ({
@@ -82,6 +77,6 @@ export function PolybiusScreen(): ReactElement {
         </>
       }>
       <PolybiusGrid rows={square.rows} />
-    </TextToolScreen>
+    </CipherToolScreen>
   );
 }

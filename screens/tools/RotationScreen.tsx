@@ -5,10 +5,9 @@ import {z} from 'zod';
 import {PickerField} from '../../components/common/PickerField';
 import {ShiftList} from '../../components/tools/rotation/ShiftList';
 import {ShiftSlider} from '../../components/tools/rotation/ShiftSlider';
-import {DirectionControl} from '../../components/tools/text/DirectionControl';
+import {CipherToolScreen} from '../../components/tools/text/CipherToolScreen';
 import {CIPHER_DRAFT_FIELDS} from '../../components/tools/text/draftFields';
 import type {TextOutput} from '../../components/tools/text/textOutput';
-import {TextToolScreen} from '../../components/tools/text/TextToolScreen';
 import {
   CAESAR_SHIFTS,
   rotateText,
@@ -47,7 +46,7 @@ export function RotationScreen(): ReactElement {
     [updateDraft],
   );
   return (
-    <TextToolScreen
+    <CipherToolScreen
       title={t('tools.rotation.title')}
       subtitle={t('tools.rotation.subtitle')}
       help={t('tools.rotation.help')}
@@ -58,24 +57,18 @@ export function RotationScreen(): ReactElement {
       }
       inputKind={draft.variant === 'rot47' ? 'ascii' : 'code'}
       draft={draft}
-      onChangeText={text => updateDraft({text})}
+      onChangeDraft={updateDraft}
       createOutput={createOutput}
       controls={
-        <>
-          <DirectionControl
-            value={draft.direction}
-            onChange={direction => updateDraft({direction})}
-          />
-          <PickerField
-            label={t('tools.rotation.variant')}
-            options={ROTATION_VARIANTS.map(value => ({
-              value,
-              label: t(`tools.rotation.variants.${value}`),
-            }))}
-            value={draft.variant}
-            onChange={variant => updateDraft({variant})}
-          />
-        </>
+        <PickerField
+          label={t('tools.rotation.variant')}
+          options={ROTATION_VARIANTS.map(value => ({
+            value,
+            label: t(`tools.rotation.variants.${value}`),
+          }))}
+          value={draft.variant}
+          onChange={variant => updateDraft({variant})}
+        />
       }
       secondaryControls={
         rotation.variant === 'caesar' && (
@@ -90,6 +83,6 @@ export function RotationScreen(): ReactElement {
           onSelect={selectShift}
         />
       )}
-    </TextToolScreen>
+    </CipherToolScreen>
   );
 }

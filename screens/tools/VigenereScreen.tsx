@@ -3,10 +3,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {TextField} from '../../components/common/TextField';
-import {DirectionControl} from '../../components/tools/text/DirectionControl';
+import {CipherToolScreen} from '../../components/tools/text/CipherToolScreen';
 import {CIPHER_DRAFT_FIELDS} from '../../components/tools/text/draftFields';
 import type {TextOutput} from '../../components/tools/text/textOutput';
-import {TextToolScreen} from '../../components/tools/text/TextToolScreen';
 import {applyVigenere, parseVigenereKey} from '../../domain/ciphers/vigenere';
 import {MAX_TEXT_LENGTH} from '../../domain/text/textLimit';
 import {useToolDraft} from '../../hooks/useToolDraft';
@@ -44,31 +43,25 @@ export function VigenereScreen(): ReactElement {
   const [draft, updateDraft] = useToolDraft('Vigenere', draftSchema);
   const example = EXAMPLES[draft.direction];
   return (
-    <TextToolScreen
+    <CipherToolScreen
       title={t('tools.vigenere.title')}
       subtitle={t('tools.vigenere.subtitle')}
       help={t('tools.vigenere.help')}
       example={example}
       draft={draft}
-      onChangeText={text => updateDraft({text})}
+      onChangeDraft={updateDraft}
       onTryExample={() => updateDraft({text: example, key: EXAMPLE_KEY})}
       onClear={() => updateDraft({text: '', key: ''})}
       createOutput={createOutput}
       controls={
-        <>
-          <DirectionControl
-            value={draft.direction}
-            onChange={direction => updateDraft({direction})}
-          />
-          <TextField
-            label={t('tools.vigenere.key')}
-            placeholder={EXAMPLE_KEY}
-            maxLength={MAX_TEXT_LENGTH}
-            value={draft.key}
-            onChangeText={key => updateDraft({key})}
-            error={describeKeyError(draft.key, t)}
-          />
-        </>
+        <TextField
+          label={t('tools.vigenere.key')}
+          placeholder={EXAMPLE_KEY}
+          maxLength={MAX_TEXT_LENGTH}
+          value={draft.key}
+          onChangeText={key => updateDraft({key})}
+          error={describeKeyError(draft.key, t)}
+        />
       }
     />
   );
