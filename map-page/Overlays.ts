@@ -51,7 +51,7 @@ export class Overlays {
     this.markerGroup.clearLayers();
     // Among several markers, the pin's label would cover its neighbours.
     const pinLabel = markers.length === 1 ? markers[0].label : undefined;
-    markers.forEach(({point, label}, index) => {
+    markers.forEach(({point, label, isDot}, index) => {
       if (!isInMercatorRange(point)) {
         return;
       }
@@ -61,7 +61,10 @@ export class Overlays {
               icon: createPinIcon('main-pin', pinLabel),
               zIndexOffset: PIN_Z_INDEX_OFFSET,
             }
-          : {icon: createMarkerIcon(label), interactive: Boolean(label)};
+          : {
+              icon: createMarkerIcon(isDot ? undefined : label),
+              interactive: Boolean(label),
+            };
       this.createMarker(point, options)
         .on('click', () => this.onMarkerPress(index))
         .addTo(this.markerGroup);

@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type {LatLon} from '../domain/coordinates/types';
+import type {MapMarker} from '../domain/map/messages';
 import type {Target} from '../redux/slices/targetSlice';
 import type {CodeTablesRoutes} from './CodeTablesNavigator';
 import type {InfoRoutes} from './InfoNavigator';
@@ -33,7 +34,7 @@ export type RootRoutes = {
   Map: {
     point?: LatLon;
     label?: string;
-    markers?: {point: LatLon; label?: string}[];
+    markers?: MapMarker[];
   };
   Compass: Target;
 };

@@ -1,4 +1,3 @@
-import type {AppStateMonitor} from '../../services/AppStateMonitor';
 import type {HeadingSource} from '../../services/HeadingSource';
 import type {KeyValueStorage} from '../../services/KeyValueStorage';
 import type {Services} from '../../services/Services';
@@ -6,6 +5,7 @@ import {getPreviewOption, subscribeToPreviewOptions} from '../previewOptions';
 import {logSystemRequest} from '../systemRequestLog';
 import {connectTileServer} from './connectTileServer';
 import {IframeMapHost} from './IframeMapHost';
+import {createPreviewAppStateMonitor} from './createPreviewAppStateMonitor';
 import {previewFileService} from './previewFileService';
 import {previewLocationSource} from './previewLocationSource';
 
@@ -38,34 +38,6 @@ const headingSource: HeadingSource = {
   },
 };
 
-/** Follows the tab's visibility. A permission change counts as a visit to the system settings. */
-function createAppStateMonitor(): AppStateMonitor {
-  const listeners = new Set<() => void>();
-  let knownPermission = getPreviewOption('permission');
-
-  function notifyListeners(): void {
-    listeners.forEach(listener => listener());
-  }
-
-  document.addEventListener('visibilitychange', notifyListeners);
-  subscribeToPreviewOptions(() => {
-    notifyListeners();
-    setTimeout(() => {
-      knownPermission = getPreviewOption('permission');
-      notifyListeners();
-    });
-  });
-
-  return {
-    isActive: () =>
-      !document.hidden && knownPermission === getPreviewOption('permission'),
-    subscribe(onChange) {
-      listeners.add(onChange);
-      return () => listeners.delete(onChange);
-    },
-  };
-}
-
 function getLanguageCodes(): string[] {
   const locale = getPreviewOption('locale');
   return locale === 'browser'
@@ -91,7 +63,7 @@ export function createPreviewServices(): Services {
       isOnline: () => getPreviewOption('network') === 'online',
       subscribe: subscribeToPreviewOptions,
     },
-    appStateMonitor: createAppStateMonitor(),
+    appStateMonitor: createPreviewAppStateMonitor(),
     backButtonMonitor: {
       interceptPress(onPress) {
         const controller = new AbortController();

@@ -10,6 +10,8 @@ import type {TileProgress} from './tileState';
 export interface MapMarker {
   point: LatLon;
   label?: string;
+  /** Draws a dot instead of a callout, for markers that lie close together. */
+  isDot?: boolean;
 }
 
 /** Everything that the page draws. */

@@ -12,7 +12,7 @@ import {LANGUAGES} from '../../domain/language';
 import {PROJECT_ROOT} from '../lib/paths';
 import {formatGlyphSvg} from './formatGlyphSvg';
 import {measureInk} from './testing/inspectGlyph';
-import {areBitmapsAlike, rasterizeGlyph} from './testing/rasterizeGlyph';
+import {areBitmapsAlike, rasterizeGlyph} from './rasterizeGlyph';
 
 const KEY_SIZE_PX = 40;
 const MIN_DIFFERENT_PIXELS = 10;

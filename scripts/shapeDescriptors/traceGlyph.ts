@@ -1,10 +1,7 @@
 import type {Glyph} from '../../domain/codeTables/types';
 import {measureBounds} from '../../domain/symbolSearch/drawing';
 import type {Bounds, Drawing, Stroke} from '../../domain/symbolSearch/drawing';
-import {
-  BYTES_PER_PIXEL,
-  rasterizeGlyph,
-} from '../codeTables/testing/rasterizeGlyph';
+import {BYTES_PER_PIXEL, rasterizeGlyph} from '../codeTables/rasterizeGlyph';
 import {findSkeleton} from './findSkeleton';
 import {
   dilatePixels,

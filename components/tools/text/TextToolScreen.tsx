@@ -10,7 +10,7 @@ import {PuzzleTextField} from './PuzzleTextField';
 import type {TextOutput} from './textOutput';
 import {TextOutputCards} from './TextOutputCards';
 
-interface TextToolScreenProps<Draft> {
+export interface TextToolScreenProps<Draft> {
   title: string;
   subtitle: string;
   /** Shown while the input is empty. */

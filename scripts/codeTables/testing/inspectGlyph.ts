@@ -2,8 +2,8 @@
 import {GLYPH_HEIGHT} from '../../../domain/codeTables/types';
 import type {Glyph} from '../../../domain/codeTables/types';
 import type {Point} from '../pathData';
-import {BYTES_PER_PIXEL, rasterizeGlyph} from './rasterizeGlyph';
-import type {Bitmap} from './rasterizeGlyph';
+import {BYTES_PER_PIXEL, rasterizeGlyph} from '../rasterizeGlyph';
+import type {Bitmap} from '../rasterizeGlyph';
 
 const FOREGROUND_COLOR = '#000000';
 

@@ -1,7 +1,7 @@
 import {Resvg} from '@resvg/resvg-js';
-import {GLYPH_HEIGHT} from '../../../domain/codeTables/types';
-import type {Glyph} from '../../../domain/codeTables/types';
-import {formatGlyphSvg} from '../formatGlyphSvg';
+import {GLYPH_HEIGHT} from '../../domain/codeTables/types';
+import type {Glyph} from '../../domain/codeTables/types';
+import {formatGlyphSvg} from './formatGlyphSvg';
 
 export const BYTES_PER_PIXEL = 4;
 
