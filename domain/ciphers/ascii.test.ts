@@ -49,6 +49,7 @@ describe('decodeAscii', () => {
     ['binary', '010001110100001', 'incomplete-byte', '010001110100001'],
     ['hex', '47656F6', 'incomplete-byte', '47656F6'],
     ['decimal', '1114112', 'unassigned-code', '1114112'],
+    ['decimal', '787982', 'unassigned-code', '787982'],
     ['hex', 'D800', 'unassigned-code', 'D800'],
   ])('names the bad %s code in %j', (base, codes, code, token) => {
     expect(decodeAscii(codes, base).error).toEqual({code, token});

@@ -47,8 +47,11 @@ function isPrintableAscii(code: number): boolean {
   return (code >= 32 && code < 127) || code === 9 || code === 10 || code === 13;
 }
 
-function isUnicodeScalar(code: number): boolean {
-  return code <= MAX_CODE_POINT && (code < 0xd800 || code > 0xdfff);
+/** False for surrogates and for planes 4 to 13, in which Unicode has no characters. */
+function isInAssignedRange(code: number): boolean {
+  const isSurrogate = code >= 0xd800 && code <= 0xdfff;
+  const isInEmptyPlane = code >= 0x40000 && code <= 0xdffff;
+  return code <= MAX_CODE_POINT && !isSurrogate && !isInEmptyPlane;
 }
 
 /** Reads `digits` as one code or as several bytes. Returns null if the last byte is incomplete. */
@@ -87,7 +90,7 @@ function parseToken(
   if (codes === null) {
     return createFailure({code: 'incomplete-byte', token});
   }
-  return codes.every(isUnicodeScalar)
+  return codes.every(isInAssignedRange)
     ? createSuccess(codes)
     : createFailure({code: 'unassigned-code', token});
 }

@@ -28,6 +28,7 @@ describe('decodeMorse', () => {
   it.each([
     ['smart punctuation', '… - --- -. .', 'STONE'],
     ['a long dash as two dashes', '— —-', 'MO'],
+    ['a long dash beside printed dots as one dash', '· ·— ··· —', 'EAST'],
     ['typographic dots and dashes', '·− •_ .–', 'AAA'],
     ['slashes without spaces', '.- -.../-.-.', 'AB C'],
     ['wide gaps between words', '.- -...   -.-.', 'AB C'],

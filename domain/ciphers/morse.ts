@@ -12,6 +12,8 @@ const MORSE_CODE = createGroupCode(Object.entries(MORSE_ALPHABET));
 const GAP_PATTERN = /([\s/|,;]+)/;
 
 /** Separates letters by a space and words by "/". */
+const PRINTED_DOTS = /[·•∙⋅●]/g;
+
 export function encodeMorse(text: string): Transcription {
   return encodeGroups(text, MORSE_CODE);
 }
@@ -23,9 +25,15 @@ function convertScoutNotation(morse: string): string {
     : morse;
 }
 
+/** iOS types two dashes as "—", but beside printed dots that character is the only, single dash. */
+function convertPrintedDashes(morse: string): string {
+  const isPrinted = morse.search(PRINTED_DOTS) >= 0 && !/[-–−_]/.test(morse);
+  return isPrinted ? morse.replace(/—/g, '-') : morse;
+}
+
 export function decodeMorse(morse: string): Transcription {
-  const dotsAndDashes = convertScoutNotation(morse)
-    .replace(/[·•∙⋅●]/g, '.')
+  const dotsAndDashes = convertPrintedDashes(convertScoutNotation(morse))
+    .replace(PRINTED_DOTS, '.')
     .replace(/_/g, '-');
   return decodeGroups(splitCodeWords(dotsAndDashes, GAP_PATTERN), MORSE_CODE);
 }

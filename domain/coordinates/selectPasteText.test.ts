@@ -20,6 +20,13 @@ describe('selectPasteText', () => {
     expect(selectPasteText(BUFFER, clipboardText).value).toBe(clipboardText);
   });
 
+  it.each([
+    ['https://maps.app.goo.gl/abc', 'url-without-coordinate'],
+    ['N 47° 23.150', 'missing-longitude'],
+  ])('reports %s instead of taking the buffer', (clipboardText, code) => {
+    expect(selectPasteText(BUFFER, clipboardText).error.code).toBe(code);
+  });
+
   it('fails when neither holds a coordinate', () => {
     expect(
       selectPasteText({coordinate: null, copiedText: ''}, 'tree').error.code,

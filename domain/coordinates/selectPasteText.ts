@@ -10,14 +10,23 @@ interface CopiedCoordinate {
   copiedText: string;
 }
 
-/** With any other error, the text is a coordinate that the user can correct. */
+/** A tool's result, which the parser would take for half a coordinate. */
+const PLAIN_NUMBER = /^\s*-?[\d.,]+\s*$/;
 const UNRELATED_TEXT_CODES: CoordinateErrorCode[] = [
   'empty-input',
   'no-coordinate',
+  'ambiguous-decimal-comma',
+];
+
+/**
+ * The user meant to paste such a text, so the older point of the buffer must not
+ * replace it. With any other error, it is a coordinate that the user can correct.
+ */
+const UNUSABLE_TEXT_CODES: CoordinateErrorCode[] = [
+  'input-too-long',
   'url-without-coordinate',
   'missing-latitude',
   'missing-longitude',
-  'ambiguous-decimal-comma',
 ];
 
 /**
@@ -30,7 +39,9 @@ export function selectPasteText(
 ): Result<string, CoordinateError> {
   const parsed = parseCoordinate(clipboardText);
   const code = parsed.ok ? null : parsed.error.code;
-  const isUnrelated = code !== null && UNRELATED_TEXT_CODES.includes(code);
+  const isUnrelated =
+    code !== null &&
+    (UNRELATED_TEXT_CODES.includes(code) || PLAIN_NUMBER.test(clipboardText));
   if (coordinate && (isUnrelated || clipboardText === copiedText)) {
     return createSuccess(
       parseCoordinate(copiedText).ok
@@ -38,7 +49,7 @@ export function selectPasteText(
         : formatExactCoordinate(coordinate),
     );
   }
-  if (isUnrelated || code === 'input-too-long') {
+  if (isUnrelated || (code !== null && UNUSABLE_TEXT_CODES.includes(code))) {
     return createFailure({
       code: code === 'empty-input' ? 'no-coordinate' : code,
     });

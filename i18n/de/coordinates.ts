@@ -31,14 +31,14 @@ export const coordinates: Translation<typeof source> = {
     'input-too-long':
       'Der Text hat mehr als {{maxLength}} Zeichen. Kopiere nur den Teil mit der Koordinate.',
     'no-coordinate':
-      'Keine Koordinate gefunden. Schreib sie so: N 47 22.327 E 8 32.561.',
+      'Keine Koordinate gefunden. Schreibe sie so: N 47 22.327 E 8 32.561.',
     'multiple-coordinates': 'Der Text enthält mehrere Koordinaten.',
     'url-without-coordinate':
       'Cachette findet in diesem Link keine Koordinate. Öffne ihn und kopiere sie dort.',
     'contains-variables':
       'Das ist noch eine Formel. Setze die fehlenden Ziffern ein oder löse sie mit Multi-Cache.',
     'malformed-number':
-      'Eine Zahl hat mehrere Dezimalpunkte. Trenne Grad und Minuten mit einem Leerzeichen.',
+      'Eine Zahl hat einen Punkt oder ein Leerzeichen zu viel. Schreibe sie wie 47° 22.327.',
     'incomplete-coordinate':
       'Die Koordinate ist unvollständig. Ergänze die letzten Ziffern.',
     'mixed-notation':
@@ -59,7 +59,7 @@ export const coordinates: Translation<typeof source> = {
     'conflicting-sign':
       'Himmelsrichtung und Minus stehen zusammen. Behalte nur eines davon.',
     'missing-hemisphere': 'Bei einer Hälfte fehlt N, S, E oder W.',
-    'outside-swiss-grid': 'Außerhalb des Schweizer Gitters',
+    'outside-swiss-grid': 'Außerhalb der Landeskoordinaten',
     'outside-utm-grid': 'Zu nah am Pol für dieses Gitter',
     'invalid-grid-zone':
       'Die Zahlen passen nicht zu dieser Zone. Prüfe die Zone und ihre Buchstaben.',

@@ -35,7 +35,7 @@ export const coordinates = {
     'contains-variables':
       'This is still a formula. Fill in the missing digits, or solve it with Multi-Cache.',
     'malformed-number':
-      'A number has more than one decimal point. Separate degrees and minutes with a space.',
+      'A number has an extra point or space. Write it like 47° 22.327.',
     'incomplete-coordinate':
       'The coordinate is incomplete. Add its last digits.',
     'mixed-notation':

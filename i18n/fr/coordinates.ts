@@ -38,7 +38,7 @@ export const coordinates: Translation<typeof source> = {
     'contains-variables':
       'C’est encore une formule. Complétez les chiffres ou résolvez-la avec Multi-cache.',
     'malformed-number':
-      'Un nombre a plusieurs points décimaux. Séparez degrés et minutes par une espace.',
+      'Un nombre a un point ou une espace en trop. Écrivez-le comme 47° 22.327.',
     'incomplete-coordinate':
       'Les coordonnées sont incomplètes. Ajoutez les derniers chiffres.',
     'mixed-notation':
@@ -54,7 +54,7 @@ export const coordinates: Translation<typeof source> = {
     'ambiguous-decimal-comma':
       'Un nombre ou deux\u00a0? Ajoutez la longitude ou une espace après la virgule.',
     'ambiguous-hemisphere':
-      'O signifie ouest en français et est en allemand. Lequel est-ce ici\u00a0?',
+      'O signifie «\u00a0ouest\u00a0» en français, mais «\u00a0Ost\u00a0» (est) en allemand. Lequel choisir\u00a0?',
     'ambiguous-sign': 'Le tiret peut être un signe moins ou un séparateur.',
     'conflicting-sign':
       'Il y a à la fois un point cardinal et un signe moins. N’en gardez qu’un.',

@@ -48,8 +48,11 @@ const INVISIBLE =
 const POINT_WITHOUT_ZERO = /\.(?<=(?:^|-|[,;] ?)\.)(?=\d)/g;
 const SPECIAL_CHARACTER = /[`´º«»\u02b9-\uffff]/g;
 const DATUM_NAME = /\bWGS(?<!=WGS)[ -]?84\b/gi;
+/** Minutes whose decimals were filled in one by one: "47° 22.3 2 7". */
+const SPACED_DECIMALS =
+  /((?:°|[NSEWO] ?\d{1,3} ) ?\d\d?[.,]) ?(\d) (\d) (\d)(?![\d°]|[.,]\d)/gi;
 /** Typed text rarely matches, and then skips every replacement. */
-const NEEDS_NORMALIZATION = /[^\w °'",.:;/+-]|''| {2}|WGS|\B\.\d/i;
+const NEEDS_NORMALIZATION = /[^\w °'",.:;/+-]|''| {2}|WGS|\B\.\d|\d \d \d/i;
 
 /**
  * Reduces the many ways to write the same symbol to one: `°`, `'`, `"`, `-` and
@@ -67,6 +70,7 @@ export function normalizeText(text: string): string {
     .replace(DATUM_NAME, ' ')
     .replace(/\s{2,}|[^\S ]/g, ' ')
     .trim()
+    .replace(SPACED_DECIMALS, '$1$2$3$4')
     .replace(POINT_WITHOUT_ZERO, '0.');
 }
 

@@ -22,7 +22,7 @@ const PRECISE_FRACTION = /^\d\d(?:[1-9]|\d\d)/;
 export function isRecognizableInProse(pair: AnglePair): boolean {
   const {first, second, labels, gaps} = pair;
   const magnitudes = [first.magnitude, second.magnitude];
-  if (hasStrayNumber(pair)) {
+  if (hasStrayNumber(pair) || takesNextPrefix(pair)) {
     return false;
   }
   if (first.hemisphere && second.hemisphere) {
@@ -71,6 +71,15 @@ function hasStrayNumber({first, second, gaps}: AnglePair): boolean {
     gaps.after.text === ' ' &&
     countDecimals(second.magnitude) <
       Math.min(LISTING_DECIMAL_COUNT, countDecimals(first.magnitude))
+  );
+}
+
+/** Whether the pair's last hemisphere more likely begins the next number: "N 47° 22.3 2 7 E 8°". */
+function takesNextPrefix({first, second, gaps}: AnglePair): boolean {
+  return (
+    joinsNumbers(gaps.after) &&
+    gaps.before.trailingMarkers.some(marker => marker === first.hemisphere) &&
+    gaps.after.leadingMarkers.some(marker => marker === second.hemisphere)
   );
 }
 

@@ -14,7 +14,7 @@ export interface Magnitude {
   end: number;
   /** Degrees, then optionally minutes, then optionally seconds. */
   components: Component[];
-  /** Whether it has surplus decimal points, as a date has. */
+  /** Whether it has surplus decimal points, as a date has, or a space within its minutes. */
   isMalformed: boolean;
 }
 

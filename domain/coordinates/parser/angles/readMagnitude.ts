@@ -1,4 +1,5 @@
 import {joinPatterns, matchFrom} from '../patterns';
+import {LISTING_DECIMAL_COUNT} from './magnitude';
 import type {Component, Magnitude} from './magnitude';
 
 const INTEGER = /\d+/y;
@@ -87,8 +88,21 @@ function readComponents(text: string, start: number): Magnitude {
       break;
     }
   }
-  const isMalformed = consume(SURPLUS_DECIMALS) !== null;
+  const isMalformed =
+    consume(SURPLUS_DECIMALS) !== null || hasSplitMinutes(components);
   return {start, end, components: mergeThousandths(components), isMalformed};
+}
+
+/** Without units, "47° 2 2.327" is as likely 22.327 minutes as 2 minutes and 2.327 seconds. */
+function hasSplitMinutes(components: Component[]): boolean {
+  return (
+    components[2]?.fractionDigits.length === LISTING_DECIMAL_COUNT &&
+    components
+      .slice(1)
+      .every(
+        ({integerDigits, hasUnit}) => integerDigits.length === 1 && !hasUnit,
+      )
+  );
 }
 
 /** In "46 51 284" the three digits are thousandths of a minute, not seconds. */
