@@ -73,7 +73,7 @@ export function CodeTableListScreen({
 
   return (
     <Screen
-      title={t('common.tabs.codeTables')}
+      title={t('codeTables.list.title')}
       subtitle={t('codeTables.list.subtitle', {tableCount: searchIndex.length})}
       overlap={HEADER_OVERLAP}>
       <View style={styles.searchRow}>

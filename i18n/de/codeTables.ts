@@ -20,6 +20,7 @@ export const codeTables: Translation<typeof source> = {
   removeFavourite: '{{name}} aus den Favoriten entfernen',
   favouriteAdded: 'Oben in der Liste angeheftet',
   list: {
+    title: 'Codetabellen',
     subtitle: '{{tableCount}} Symbolalphabete, alle offline',
     search: 'Suchen',
     draw: 'Zeichnen',

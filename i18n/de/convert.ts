@@ -2,7 +2,7 @@ import type {convert as source} from '../en/convert';
 import type {Translation} from '../types';
 
 export const convert: Translation<typeof source> = {
-  subtitle: 'Koordinate eintippen oder einfügen',
+  subtitle: 'Koordinaten eintippen oder einfügen',
   hint: 'Gib eine Koordinate ein, um sie in allen Formaten zu sehen. Du kannst auch Text aus einem Listing oder einen Kartenlink einfügen.',
   format: 'Format',
   fields: {

@@ -65,7 +65,7 @@ export const coordinateTools: Translation<typeof source> = {
   errors: {
     'invalid-number': 'Gib eine Zahl ein, zum Beispiel 72,5.',
     'ambiguous-separator':
-      'Tausender oder Nachkommastellen? Schreib {{grouped}} oder {{decimal}}.',
+      'Tausender oder Nachkommastellen? Schreibe {{grouped}} oder {{decimal}}.',
     'bearing-out-of-range':
       'Eine Peilung liegt zwischen 0 und 360° bzw. 6400 mil.',
     'distance-out-of-range':

@@ -16,7 +16,7 @@ export const map: Translation<typeof source> = {
   },
   layerLabel: 'Kartenebene: {{layer}}',
   help: 'In der Schweiz siehst du die Landeskarte, überall sonst OpenStreetMap. Drücke lange auf die Karte, um einen zweiten Punkt zu markieren.',
-  trails: 'Wandern',
+  trails: 'Wege',
   zoomIn: 'Hineinzoomen',
   zoomOut: 'Herauszoomen',
   recenter: 'Zentrieren',
@@ -31,6 +31,7 @@ export const map: Translation<typeof source> = {
     label: '{{distance}} entfernt. Punkt und Standort auf der Karte zeigen',
   },
   secondPoint: {
+    go: 'Zum markierten Punkt navigieren',
     title: 'Markierter Punkt',
     offset: '{{distance}} und {{bearing}} vom Pin',
     copy: 'Markierten Punkt kopieren',

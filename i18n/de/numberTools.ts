@@ -63,7 +63,7 @@ export const numberTools: Translation<typeof source> = {
   },
   temperature: {
     title: 'Temperatur',
-    subtitle: 'Tipp in eine der fünf Skalen',
+    subtitle: 'Ein Wert, fünf Skalen',
     keywords: 'Grad Celsius Fahrenheit Kelvin Rankine Réaumur',
     scales: {
       celsius: 'Celsius',
@@ -75,7 +75,7 @@ export const numberTools: Translation<typeof source> = {
     errors: {
       'invalid-number': 'Gib eine Zahl ein, etwa 21,5 oder -4.',
       'ambiguous-separator':
-        'Ist das {{groupedValue}} oder eine Kommazahl? Entferne das Trennzeichen oder häng eine 0 an.',
+        'Ist das {{groupedValue}} oder eine Kommazahl? Entferne das Trennzeichen oder hänge eine 0 an.',
       'below-absolute-zero':
         'Nichts ist kälter als der absolute Nullpunkt, {{limit}}\u00a0{{unit}}.',
       'temperature-too-high': 'Gib höchstens {{limit}}\u00a0{{unit}} ein.',

@@ -126,7 +126,7 @@ export const textTools: Translation<typeof source> = {
     title: 'Bacon',
     subtitle: 'Fünfmal A oder B pro Buchstabe',
     keywords: 'Chiffre biliteral AB fünf Bits',
-    help: 'Jeder Buchstabe ist eine Fünfergruppe aus zwei Arten von Zeichen, etwa fett und normal. Schreib sie als A und B oder als 0 und 1.',
+    help: 'Jeder Buchstabe ist eine Fünfergruppe aus zwei Arten von Zeichen, etwa fett und normal. Schreibe sie als A und B oder als 0 und 1.',
     alphabets: {
       '24': '24 Zeichen (I=J, U=V)',
       '26': '26 Zeichen',
@@ -149,7 +149,7 @@ export const textTools: Translation<typeof source> = {
     title: 'Handytasten',
     subtitle: 'SMS auf Zifferntasten',
     keywords: 'Handycode Handytastatur Telefon SMS Multi-Tap T9 Vanity',
-    help: 'Eine Taste wird für ihren ersten Buchstaben einmal gedrückt, für den zweiten zweimal und so weiter. Setz Leerzeichen zwischen die Buchstaben; 0 trennt Wörter.',
+    help: 'Eine Taste wird für ihren ersten Buchstaben einmal gedrückt, für den zweiten zweimal und so weiter. Setze Leerzeichen zwischen die Buchstaben; 0 trennt Wörter.',
     singleTap: 'Eine Ziffer pro Buchstabe (Vanity)',
     keys: 'Tasten',
   },

@@ -16,7 +16,7 @@ export const tools: Translation<typeof source> = {
       'Multi-Cache Projekte Formel Variablen Taschenrechner Stationen Final Listing',
     noMatchTitle: 'Kein Tool gefunden',
     noMatchMessage:
-      'Versuch es mit einem anderen Wort. Wenn du den Code nicht kennst, sucht ihn der Auto-Decoder.',
+      'Versuche es mit einem anderen Wort. Wenn du den Code nicht kennst, sucht ihn der Auto-Decoder.',
     openAutoDecode: 'Auto-Decoder öffnen',
   },
   shared: {
@@ -54,7 +54,7 @@ export const tools: Translation<typeof source> = {
     input: 'Unbekannter Code',
     emptyTitle: 'Was ist das für ein Code?',
     emptyMessage:
-      'Tipp ihn ein oder füge ihn ein. Alle Codes ohne Schlüssel werden ausprobiert, einzeln und paarweise.',
+      'Tippe ihn ein oder füge ihn ein. Alle Codes ohne Schlüssel werden ausprobiert, einzeln und paarweise.',
     pending: 'Alle Codes werden ausprobiert …',
     noResultTitle: 'Nichts Lesbares gefunden',
     noResultMessage:

@@ -17,6 +17,7 @@ export const codeTables = {
   removeFavourite: 'Remove {{name}} from favourites',
   favouriteAdded: 'Pinned to the top of the list',
   list: {
+    title: 'Code Tables',
     subtitle: '{{tableCount}} symbol alphabets, all offline',
     search: 'Search tables',
     draw: 'Draw',

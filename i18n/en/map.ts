@@ -28,6 +28,7 @@ export const map = {
     label: '{{distance}} from you. Show both on the map',
   },
   secondPoint: {
+    go: 'Go to the marked point',
     title: 'Marked point',
     offset: '{{distance}} at {{bearing}} from the pin',
     copy: 'Copy marked point',

@@ -20,7 +20,8 @@ export const codeTables: Translation<typeof source> = {
   removeFavourite: 'Retirer {{name}} des favoris',
   favouriteAdded: 'Épinglée en haut de la liste',
   list: {
-    subtitle: '{{tableCount}} alphabets, tous hors ligne',
+    title: 'Tables de codes',
+    subtitle: '{{tableCount}} tables, toutes hors ligne',
     search: 'Rechercher',
     draw: 'Dessiner',
     category: 'Catégorie',
@@ -52,7 +53,7 @@ export const codeTables: Translation<typeof source> = {
     digits: 'Chiffres',
     space: 'Espace',
     backspace: 'Effacer le dernier symbole',
-    undoClear: 'Rétablir',
+    undoClear: 'Annuler',
     limitReached:
       'La limite est de {{maxLength}} symboles. Copiez le texte, puis effacez-le pour continuer.',
   },

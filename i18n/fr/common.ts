@@ -5,7 +5,7 @@ export const common: Translation<typeof source> = {
   tabs: {
     location: 'Position',
     convert: 'Convertir',
-    codeTables: 'Alphabets',
+    codeTables: 'Codes',
     tools: 'Outils',
     info: 'Infos',
   },

@@ -3,7 +3,7 @@ import type {Translation} from '../types';
 
 export const convert: Translation<typeof source> = {
   subtitle: 'Saisissez ou collez des coordonnées',
-  hint: 'Saisissez des coordonnées pour les voir dans tous les formats. Vous pouvez aussi coller le texte d’une cache ou un lien de carte.',
+  hint: 'Saisissez des coordonnées pour les voir dans tous les formats. Vous pouvez aussi coller la description d’une cache ou un lien de carte.',
   format: 'Format',
   fields: {
     latitude: 'Latitude',

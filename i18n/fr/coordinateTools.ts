@@ -3,7 +3,7 @@ import type {Translation} from '../types';
 
 export const coordinateTools: Translation<typeof source> = {
   start: 'Départ',
-  destination: 'Arrivée',
+  destination: 'Destination',
   point: 'Point {{name}}',
   bearing: 'Azimut',
   distance: 'Distance',
@@ -59,7 +59,7 @@ export const coordinateTools: Translation<typeof source> = {
     invalidCode: 'Un code compte exactement 6 chiffres.',
     invalidCombination: 'Ces codes ne forment pas des coordonnées valides',
     checkCodes:
-      'Comparez chaque chiffre et l’ordre des codes avec la page de la cache.',
+      'Comparez chaque chiffre et l’ordre des codes avec la description.',
     tenYearResult: 'Résultat · édition des 10 ans de la cartouche',
   },
   errors: {

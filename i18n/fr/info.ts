@@ -55,7 +55,7 @@ export const info: Translation<typeof source> = {
     },
     fonts: {
       title: 'Polices',
-      text: 'L’app est composée en Figtree et JetBrains Mono, toutes deux sous licence SIL Open Font. Certains alphabets reprennent les tracés de ces polices\u00a0:',
+      text: 'L’app est composée en Figtree et JetBrains Mono, toutes deux sous licence SIL Open Font. Certaines tables reprennent les tracés de ces polices\u00a0:',
     },
     safety: {
       title: 'Sur le terrain',

@@ -17,7 +17,7 @@ export const location: Translation<typeof source> = {
     minutes: 'il y a {{value}} min',
     hours: 'il y a {{value}} h',
   },
-  allow: 'Autoriser la position',
+  allow: 'Autoriser la localisation',
   askAgain: 'Redemander',
   openSettings: 'Ouvrir les réglages',
   typeCoordinate: 'Saisir des coordonnées',
@@ -37,7 +37,7 @@ export const location: Translation<typeof source> = {
     blocked: {
       title: 'Accès à la position refusé',
       message:
-        'Autorisez la position pour Cachette dans les réglages afin de voir vos coordonnées. Tous les autres outils fonctionnent sans.',
+        'Autorisez la localisation pour Cachette dans les réglages afin de voir vos coordonnées. Tous les autres outils fonctionnent sans.',
     },
     'services-disabled': {
       title: 'Localisation désactivée',

@@ -31,6 +31,7 @@ export const map: Translation<typeof source> = {
     label: 'À {{distance}} de vous. Afficher les deux sur la carte',
   },
   secondPoint: {
+    go: 'Aller au point marqué',
     title: 'Point marqué',
     offset: 'À {{distance}} du repère, azimut {{bearing}}',
     copy: 'Copier le point marqué',

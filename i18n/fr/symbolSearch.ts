@@ -18,7 +18,8 @@ export const symbolSearch: Translation<typeof source> = {
   restart: 'Effacer tous les symboles',
   tips: {
     linesTitle: 'De simples traits suffisent',
-    linesMessage: 'Dessinez bien droit. Touchez pour faire un point.',
+    linesMessage:
+      'Dessinez le symbole à l’endroit. Touchez pour faire un point.',
     symbolsTitle: 'Jusqu’à trois symboles',
     symbolsMessage: 'Chacun affine la recherche.',
   },

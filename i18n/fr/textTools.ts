@@ -101,7 +101,7 @@ export const textTools: Translation<typeof source> = {
     key: 'Clé',
     missingKey: 'Saisissez la clé pour voir le résultat.',
     invalidKey:
-      'La clé ne contient que des lettres. Retirez «\u00a0{{character}}\u00a0».',
+      'La clé ne doit contenir que des lettres. Retirez «\u00a0{{character}}\u00a0».',
   },
   atbash: {
     title: 'Atbash',
