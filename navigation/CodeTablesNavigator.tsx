@@ -5,6 +5,7 @@ import type {CodeTableCategory} from '../domain/codeTables/types';
 import {CodeTableListScreen} from '../screens/CodeTableListScreen';
 import {CodeTableScreen} from '../screens/CodeTableScreen';
 import {SymbolSearchScreen} from '../screens/SymbolSearchScreen';
+import {EDGE_SWIPE_OPTIONS} from './screenOptions';
 
 export type CodeTablesRoutes = {
   /** `category` is the selected filter. */
@@ -23,7 +24,11 @@ export function CodeTablesNavigator(): ReactElement {
     <Stack.Navigator screenOptions={{headerShown: false}}>
       <Stack.Screen name="CodeTableList" component={CodeTableListScreen} />
       <Stack.Screen name="CodeTable" component={CodeTableScreen} />
-      <Stack.Screen name="SymbolSearch" component={SymbolSearchScreen} />
+      <Stack.Screen
+        name="SymbolSearch"
+        options={EDGE_SWIPE_OPTIONS}
+        component={SymbolSearchScreen}
+      />
     </Stack.Navigator>
   );
 }

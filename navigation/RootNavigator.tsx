@@ -13,6 +13,7 @@ import {useTheme} from '../hooks/useTheme';
 import {CompassScreen} from '../screens/CompassScreen';
 import {MapScreen} from '../screens/MapScreen';
 import type {RootRoutes} from './routes';
+import {EDGE_SWIPE_OPTIONS} from './screenOptions';
 import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -25,7 +26,11 @@ export function RootNavigator(): ReactElement {
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={{headerShown: false}}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="Map" component={MapScreen} />
+          <Stack.Screen
+            name="Map"
+            component={MapScreen}
+            options={EDGE_SWIPE_OPTIONS}
+          />
           <Stack.Screen name="Compass" component={CompassScreen} />
         </Stack.Navigator>
       </BottomSheetModalProvider>

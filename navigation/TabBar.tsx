@@ -10,7 +10,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import {useContext} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Animated, StyleSheet, View} from 'react-native';
+import {Animated, Platform, StyleSheet, View} from 'react-native';
 import {RADII} from '../assets/theme';
 import {AppText} from '../components/common/AppText';
 import {Icon} from '../components/common/Icon';
@@ -35,6 +35,9 @@ const TAB_ITEMS: Record<string, TabItem> = {
 /** Five labels must share one line; iOS shows an enlarged label on a long press. */
 const MAX_LABEL_FONT_SCALE = 1.1;
 
+/** VoiceOver announces tabs only inside a `tabbar`, a role that Android rejects. */
+const TAB_BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 export function TabBar({
   state,
   descriptors,
@@ -58,7 +61,7 @@ export function TabBar({
 
   return (
     <Animated.View
-      role="tablist"
+      accessibilityRole={TAB_BAR_ROLE}
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
       style={[
         styles.bar,

@@ -3,8 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type {LatLon} from '../domain/coordinates/types';
-import type {MapMarker} from '../domain/map/messages';
+import type {MapContent} from '../domain/map/markerList';
 import type {Target} from '../redux/slices/targetSlice';
 import type {CodeTablesRoutes} from './CodeTablesNavigator';
 import type {InfoRoutes} from './InfoNavigator';
@@ -30,12 +29,7 @@ export type TabRoutes = {
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** Without `point` and `markers` the map follows the live location. */
-  Map: {
-    point?: LatLon;
-    label?: string;
-    markers?: MapMarker[];
-  };
+  Map: MapContent;
   Compass: Target;
 };
 

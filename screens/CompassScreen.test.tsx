@@ -38,6 +38,14 @@ describe('the target card', () => {
     expect(screen.getByText('1.11 km · 0.0°')).toBeVisible();
   });
 
+  it('shows no distance from a stale fix', async () => {
+    await renderWithTarget();
+
+    await advanceTime(30_000);
+
+    expect(screen.queryByText(/1.11 km/)).toBeNull();
+  });
+
   it('stays removed after a relaunch', async () => {
     const services = await renderCompass();
 

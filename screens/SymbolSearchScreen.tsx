@@ -1,11 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import {
-  useDeferredValue,
-  useEffect,
-  useLayoutEffect,
-  useMemo,
-  useReducer,
-} from 'react';
+import {useDeferredValue, useEffect, useMemo, useReducer} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {HeaderButton} from '../components/common/HeaderButton';
@@ -32,11 +26,6 @@ export function SymbolSearchScreen({
   // Deferred, so that a finished stroke is rendered before it is ranked.
   const drawings = useDeferredValue(padState.drawings);
   const matches = useMemo(() => rankTables(drawings), [drawings]);
-
-  useLayoutEffect(() => {
-    // From iOS 26 a swipe anywhere goes back by default, on the pad too.
-    navigation.setOptions({fullScreenGestureEnabled: false});
-  }, [navigation]);
 
   useEffect(() => {
     // Loads while the screen slides in, so that the first stroke does not wait.

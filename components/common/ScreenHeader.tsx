@@ -74,6 +74,7 @@ export function ScreenHeader({
           variant={onBack ? 'heading' : 'title'}
           color="onHeader"
           numberOfLines={2}
+          android_hyphenationFrequency="normal"
           maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
           {title}
         </AppText>

@@ -18,6 +18,7 @@ import {
   RADII,
   SCREEN_MARGIN,
 } from '../../assets/theme';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useServices} from '../../hooks/useServices';
 import {useTheme} from '../../hooks/useTheme';
 import {AppText} from './AppText';
@@ -45,6 +46,7 @@ export function Sheet({
   const {backButtonMonitor} = useServices();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  useAnnouncement(title);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -76,6 +78,7 @@ export function Sheet({
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      containerComponent={SheetContainer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}>
@@ -96,6 +99,17 @@ export function Sheet({
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
+  );
+}
+
+/** Hides its sibling, the navigator, from VoiceOver. */
+function SheetContainer({children}: PropsWithChildren): ReactElement {
+  return (
+    <View
+      accessibilityViewIsModal
+      style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
   );
 }
 
@@ -125,6 +139,7 @@ export function SheetHandle(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  container: {pointerEvents: 'box-none'},
   background: {
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,

@@ -23,7 +23,7 @@ export function TargetCard({
   const {t} = useTranslation();
   const {lengthUnit} = useSettings();
   const {openCompass} = useCoordinateActions();
-  const {fix} = useLocation();
+  const {status, fix} = useLocation();
 
   return (
     <Card onPress={() => openCompass(point, label)} style={styles.card}>
@@ -32,7 +32,7 @@ export function TargetCard({
         <AppText variant="label" color="secondaryText">
           {label ? `${t('compass.title')} · ${label}` : t('compass.title')}
         </AppText>
-        {fix ? (
+        {status === 'live' ? (
           <AppText variant="heading">
             {formatDistance(calculateDistance(fix, point), lengthUnit)} ·{' '}
             {formatBearing(calculateBearing(fix, point))}

@@ -1,4 +1,5 @@
 import Copy from 'lucide-react-native/icons/copy';
+import Navigation from 'lucide-react-native/icons/navigation';
 import X from 'lucide-react-native/icons/x';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -30,7 +31,7 @@ export function SecondPointRow({
   const {t} = useTranslation();
   const {colors} = useTheme();
   const {lengthUnit} = useSettings();
-  const {copyCoordinate} = useCoordinateActions();
+  const {copyCoordinate, openCompass} = useCoordinateActions();
   const [latText, lonText] = formatDegreesMinutesAxes(point);
 
   return (
@@ -65,6 +66,11 @@ export function SecondPointRow({
         icon={Copy}
         label={t('map.secondPoint.copy')}
         onPress={() => copyCoordinate(point)}
+      />
+      <IconButton
+        icon={Navigation}
+        label={t('map.secondPoint.go')}
+        onPress={() => openCompass(point, t('map.secondPoint.title'))}
       />
       <IconButton
         icon={X}

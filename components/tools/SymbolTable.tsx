@@ -1,6 +1,7 @@
 import {memo} from 'react';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {CARD_GAP} from '../../assets/theme';
 import type {TextVariant} from '../../assets/theme';
 import {AppText} from '../common/AppText';
 import {Card} from '../common/Card';
@@ -25,21 +26,24 @@ export const SymbolTable = memo(function MemoizedSymbolTable({
   return (
     <>
       <SectionTitle>{title}</SectionTitle>
-      <Card style={styles.grid}>
-        {entries.map(([symbol, meaning], index) => (
-          <View key={index} accessible style={[styles.cell, {minWidth}]}>
-            <AppText variant="monoMedium">{symbol}</AppText>
-            <AppText variant={meaningVariant} color="secondaryText">
-              {meaning}
-            </AppText>
-          </View>
-        ))}
+      <Card>
+        {/* Yoga resolves a percentage minWidth against the content width of the grid's parent. */}
+        <View style={styles.grid}>
+          {entries.map(([symbol, meaning], index) => (
+            <View key={index} accessible style={[styles.cell, {minWidth}]}>
+              <AppText variant="monoMedium">{symbol}</AppText>
+              <AppText variant={meaningVariant} color="secondaryText">
+                {meaning}
+              </AppText>
+            </View>
+          ))}
+        </View>
       </Card>
     </>
   );
 });
 
 const styles = StyleSheet.create({
-  grid: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 0},
+  grid: {flexDirection: 'row', flexWrap: 'wrap', rowGap: CARD_GAP},
   cell: {alignItems: 'center', paddingHorizontal: 3},
 });

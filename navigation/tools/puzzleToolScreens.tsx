@@ -13,6 +13,7 @@ import {RomanScreen} from '../../screens/tools/RomanScreen';
 import {RotationScreen} from '../../screens/tools/RotationScreen';
 import {TemperatureScreen} from '../../screens/tools/TemperatureScreen';
 import {VigenereScreen} from '../../screens/tools/VigenereScreen';
+import {EDGE_SWIPE_OPTIONS} from '../screenOptions';
 import {ToolsStack} from './ToolsStack';
 
 export type PuzzleToolRoutes = {
@@ -60,7 +61,11 @@ export const PUZZLE_TOOL_SCREENS = (
     <ToolsStack.Screen name="Polybius" getComponent={() => PolybiusScreen} />
     <ToolsStack.Screen name="Primes" getComponent={() => PrimesScreen} />
     <ToolsStack.Screen name="Roman" getComponent={() => RomanScreen} />
-    <ToolsStack.Screen name="Rotation" getComponent={() => RotationScreen} />
+    <ToolsStack.Screen
+      name="Rotation"
+      getComponent={() => RotationScreen}
+      options={EDGE_SWIPE_OPTIONS}
+    />
     <ToolsStack.Screen
       name="Temperature"
       getComponent={() => TemperatureScreen}

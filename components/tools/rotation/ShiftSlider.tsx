@@ -39,7 +39,8 @@ export function ShiftSlider({shift, onChange}: ShiftSliderProps): ReactElement {
           onPress={() => onChange(shift - 1)}
         />
         <Slider
-          aria-label={t('tools.rotation.shift')}
+          // The library passes its props to a native view, which ignores aria-label.
+          accessibilityLabel={t('tools.rotation.shift')}
           aria-valuemin={MIN_CAESAR_SHIFT}
           aria-valuemax={MAX_CAESAR_SHIFT}
           aria-valuenow={shift}
