@@ -4,7 +4,7 @@ import type {Translation} from '../types';
 export const listing: Translation<typeof source> = {
   paste: {
     title: 'Coller une description',
-    subtitle: 'De la page de la cache au projet',
+    subtitle: 'De la description au projet',
     label: 'Description',
     placeholder: 'Copiez la description de la cache et collez-la ici.',
     continue: 'Continuer',

@@ -10,6 +10,7 @@ const DEFAULT_NAMES = {
 };
 const SOLVED_TEMPLATE = 'N 47° 30.000 E 008° 15.000';
 const PENDING_TEMPLATE = 'N 47° 30.00Z E 008° 15.000';
+const FLAGGED_TEMPLATE = 'N 47° 30.(40×30) E 008° 15.000';
 const SHORT_DECIMALS = {
   template: 'N 47° 12.A E 008° 15.000',
   variables: {A: 42},
@@ -130,6 +131,25 @@ describe('listSolvedWaypoints', () => {
     const stages = [createStage({id: '1', template: SHORT_DECIMALS.template})];
 
     expect(exportAndParseGpx({...SHORT_DECIMALS, stages}).wpt).toBeUndefined();
+  });
+
+  it('omits a final with too many decimals', () => {
+    expect(exportAndParseGpx({template: FLAGGED_TEMPLATE}).wpt).toBeUndefined();
+  });
+
+  it('omits a flagged stage and the projection from it', () => {
+    const stages = [
+      createStage({id: '1', template: FLAGGED_TEMPLATE}),
+      createStage({
+        id: '2',
+        kind: 'projection',
+        originStageId: '1',
+        bearingFormula: '90',
+        distanceFormula: '100',
+      }),
+    ];
+
+    expect(exportAndParseGpx({stages, template: ''}).wpt).toBeUndefined();
   });
 
   it('uses the picked reading of short decimals', () => {

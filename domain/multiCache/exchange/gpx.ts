@@ -26,19 +26,23 @@ const DEGREE_DECIMAL_COUNT = 7;
 const PAIR_OR_INVALID_CHARACTER =
   /([\ud800-\udbff][\udc00-\udfff])|[^\t\n\r -\ud7ff\ue000-\ufffd]/g;
 
-/** Lists the stages and the final that have one definite position. */
+/** A GPX file cannot carry a warning, so a flagged result and its projections are omitted. */
 export function listSolvedWaypoints(
-  {stages, finalPoint}: ProjectSolution,
+  {stages, final, finalPoint}: ProjectSolution,
   {finalName, formatStageName}: DefaultWaypointNames,
 ): GpxWaypoint[] {
   const waypoints: GpxWaypoint[] = [];
-  stages.forEach(({stage, point}, index) => {
-    if (point) {
+  const solvedStageIds = new Set<string | null>();
+  stages.forEach(({kind, stage, point, summary}, index) => {
+    const hasSolvedOrigin =
+      kind === 'template' || solvedStageIds.has(stage.originStageId);
+    if (point && summary.status === 'solved' && hasSolvedOrigin) {
+      solvedStageIds.add(stage.id);
       const name = stage.name.trim() || formatStageName(index + 1);
       waypoints.push({kind: 'stage', name, point});
     }
   });
-  if (finalPoint) {
+  if (finalPoint && final.summary.status === 'solved') {
     waypoints.push({kind: 'final', name: finalName, point: finalPoint});
   }
   return waypoints;

@@ -86,7 +86,6 @@ describe('a formula', () => {
     'N 47° 22.(A + B + C) * 2 E 008° 32.(A * B) - 12',
     'N 47° 22.123 + abc E 008° 32.456 + def',
     'N 47° 22.ABC E 008° 32.(A) (B) (C) (D+1)',
-    'N 47° 22.ABC plus 12 E 008° 32.DEF minus 34',
     'N 47° 22.(100+23) E 008° 32.456',
     'E 008° 32.DEF N 47° 22.ABC',
     'nord 47° 22.ABC est 008° 32.DEF',
@@ -119,6 +118,9 @@ describe('a formula', () => {
     ' - 5 steps further',
     ' A small box',
     ' I think',
+    ' plus a short climb',
+    '\n+ A = number of windows',
+    '\n- 2 pens',
     ' (checksum 12)',
     ' (QS 12)',
     ' (A+B=12)',
@@ -156,6 +158,22 @@ describe('a formula', () => {
         },
       ),
     );
+  });
+
+  it.each([
+    ['\n+ 200', ' + 200'],
+    ['\n- (A+1).\nHave fun', ' - (A+1)'],
+    [' -\n200', ' - 200'],
+    [' - 12 and you are there', ' - 12'],
+    [' minus 100', ' - 100'],
+    [' mal 2 plus A', ' × 2 + A'],
+    [' divisé par 2', ' ÷ 2'],
+  ])('includes the operation in %j', (followingText, expectedOperation) => {
+    const formula = 'N 47° 22.(A*B) E 008° 32.(C*D)';
+
+    expect(parseListing(formula + followingText).templates).toEqual([
+      formula + expectedOperation,
+    ]);
   });
 
   it('keeps an HTML exponent apart from the digits', () => {

@@ -3,6 +3,7 @@ import {cleanListingText} from './cleanListingText';
 import {findWaypoints} from './findWaypoints';
 import type {ListingWaypoint} from './findWaypoints';
 import {findCoordinates} from './formulas/findCoordinates';
+import {resolvePlaceholders} from './formulas/resolvePlaceholders';
 import {findQuestions} from './questions/findQuestions';
 import {COORDINATE_MARK, extractProse} from './questions/prose';
 import {hasWords} from './questions/vocabulary';
@@ -28,16 +29,20 @@ const HEADING = /^[^=\t]{2,79}[^.:?=\t]$/;
 export function parseListing(text: string): Listing {
   const plainText = cleanListingText(text);
   const coordinates = findCoordinates(plainText);
-  const waypoints = findWaypoints(plainText, coordinates);
+  const resolved = resolvePlaceholders(plainText, coordinates);
+  const waypoints = findWaypoints(plainText, resolved.coordinates);
   const prose = extractProse(
     plainText,
     coordinates.flatMap(({ranges}) => ranges),
   );
   const formulas = waypoints.filter(({isFormula}) => isFormula);
-  const questions = findQuestions(
-    prose,
-    new Set(formulas.flatMap(({variableNames}) => variableNames)),
-  );
+  const questions = {
+    ...findQuestions(
+      prose,
+      new Set(formulas.flatMap(({variableNames}) => variableNames)),
+    ),
+    ...resolved.questions,
+  };
   return {
     templates: formulas.map(({template}) => template),
     questions,

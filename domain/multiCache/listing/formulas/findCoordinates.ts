@@ -2,10 +2,11 @@ import {normalizeFormula} from '../../expression/normalizeFormula';
 import type {TextRange} from '../../formulaError';
 import {findAxes} from './findAxes';
 import type {AxisMatch} from './findAxes';
+import {replaceOperatorWords} from './operatorWords';
 
 /** A formula or a plain coordinate of a listing. */
 export interface CoordinateMatch {
-  /** As written, on one line, without the words between its axes. */
+  /** On one line, with signs for operator words and without the words between its axes. */
   template: string;
   /** Two ranges if words separate the axes. */
   ranges: TextRange[];
@@ -59,5 +60,6 @@ function canStandAlone({axis, notation}: AxisMatch): boolean {
 
 function createMatch(text: string, ranges: TextRange[]): CoordinateMatch {
   const parts = ranges.map(({start, end}) => text.slice(start, end));
-  return {template: parts.join(' ').replace(/\s+/g, ' '), ranges};
+  const formula = parts.join(' ').replace(/\s+/g, ' ');
+  return {template: replaceOperatorWords(formula), ranges};
 }

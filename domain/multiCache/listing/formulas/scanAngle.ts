@@ -20,6 +20,8 @@ const SECOND_SIGN = /"|''/y;
 /** Digits to fill in with a pen: `22.A__` or `22.???`. */
 const BLANK_DIGITS = /\.? ?_|\.?\?\?/y;
 const DD_DECIMAL_COUNT = 5;
+/** The decimals of a price, a time or a factor, as in `1,5+100`. */
+const SHORT_DECIMALS = /^\w\w?(?![\w([{°]| [\dA-Z([{])|^\w{3}$/;
 
 /** `AB CD.EFG` has neither digit nor degree sign, so only its shape identifies it. */
 const COMPACT_ANGLE = /^\w{1,3} \w\w\.\w{3}$/;
@@ -79,7 +81,7 @@ function scanAfterDegrees(text: string, degreesEnd: number): AngleScan | null {
     return scanMinutes(text, start);
   }
   const end = decimals.end + (text[decimals.end] === '°' ? 1 : 0);
-  return /^\w{1,3}$/.test(text.slice(start, end))
+  return SHORT_DECIMALS.test(text.slice(start, end))
     ? null
     : {end, notation: 'dd'};
 }

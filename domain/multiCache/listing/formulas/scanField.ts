@@ -4,6 +4,7 @@
  * and the sentence goes on.
  */
 import {matchAt} from '../matchAt';
+import {OPERATOR_WORD} from './operatorWords';
 import {isOpeningBracket, scanChunk} from './scanChunk';
 import type {Scan} from './scanChunk';
 
@@ -18,7 +19,16 @@ const AXIS_START = new RegExp(
   'y',
 );
 
-const OPERATOR = /'? ?(?:[+*]\s?|[/·^-] ?)| (?:[x:]|plus|minus|moins) |:/y;
+const OPERATOR = /'? ?(?:[+*]\s?|[/·^-] ?)| [x:] |:/y;
+const SPELLED_OPERATOR = new RegExp(OPERATOR_WORD.source, 'y');
+/** At a line break, a sign is no bullet if only arithmetic follows it. */
+const WRAPPED_OPERATOR =
+  /(?:\n[+*/-] ?| [/-]\n)(?=[\dA-Z()[\] +*/x-]{1,60}(?:°|\.?(?:\n|$)|\.\S))/y;
+/** Unlike a unit or a noun, these show that the number before them is an operand. */
+const CONJUNCTION = new RegExp(
+  ` (?:and|where|with|und|wobei|mit|et|où|avec) |${OPERATOR_WORD.source}`,
+  'y',
+);
 const CHECKSUM = /^\(\d\d+\)$/;
 const CALCULATION = /^[([{].*[+*/-]/;
 const OPERAND_DECIMALS = /\.[\dA-Z]+\b/y;
@@ -54,13 +64,17 @@ export function scanField(
 
 /** Extends `scan` by an operator and its right operand. */
 function scanOperation(text: string, scan: Scan): Scan | null {
-  const operator = matchAt(OPERATOR, text, scan.end);
+  const operator =
+    matchAt(WRAPPED_OPERATOR, text, scan.end) ||
+    matchAt(OPERATOR, text, scan.end) ||
+    matchAt(SPELLED_OPERATOR, text, scan.end);
   const start = scan.end + operator.length;
   if (operator === '' || isAxisStart(text, start)) {
     return null;
   }
   const {end} = scanChunk(text, start, operator.includes('+') ? 3 : 1);
-  const isPunctuation = /[:/·-] /.test(operator) && isProse(text, start, end);
+  const isPunctuation =
+    /(?:[:/·-]|\w\w) /.test(operator) && isProse(text, start, end);
   return end === start || isPunctuation
     ? null
     : {...scan, end: end + matchAt(OPERAND_DECIMALS, text, end).length};
@@ -72,7 +86,8 @@ function isProse(text: string, start: number, end: number): boolean {
   return (
     /^[A-Z]\w{4}/.test(chunk) ||
     (/^(?:\d+m?|[a-z])$/i.test(chunk) &&
-      matchAt(SENTENCE_CONTINUATION, text, end) !== '')
+      matchAt(SENTENCE_CONTINUATION, text, end) !== '' &&
+      matchAt(CONJUNCTION, text, end) === '')
   );
 }
 
