@@ -16,6 +16,8 @@ export interface TextFieldProps extends TextInputProps {
   value: string;
   onChangeText: (text: string) => void;
   kind?: InputKind;
+  /** Becomes the placeholder, marked so that it cannot pass for a value. */
+  example?: string;
   /** A longer edit is refused with a message; the text is never truncated. */
   maxLength?: number;
   error?: string | null;
@@ -31,6 +33,8 @@ export function TextField({
   value,
   onChangeText,
   kind = 'code',
+  example,
+  placeholder,
   maxLength = Infinity,
   error,
   hint,
@@ -84,6 +88,9 @@ export function TextField({
                 onBlur?.(event);
               }}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
+              placeholder={
+                example ? t('common.example', {example}) : placeholder
+              }
               placeholderTextColor={colors.placeholder}
               cursorColor={colors.accent}
               style={[
@@ -115,7 +122,17 @@ const styles = StyleSheet.create({
   container: {gap: 6},
   row: {flexDirection: 'row', alignItems: 'flex-end', gap: 8},
   frame: {flex: 1},
-  input: {flex: 1, minWidth: 0, minHeight: 50, maxHeight: 168, padding: 14},
+  // The margin keeps scrolled text clear of the floating label.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 44,
+    maxHeight: 168,
+    marginTop: 6,
+    paddingTop: 8,
+    paddingBottom: 14,
+    paddingHorizontal: 14,
+  },
   // No lineHeight: iOS misaligns a single-line input that has one.
   prose: {fontFamily: body.fontFamily, fontSize: body.fontSize},
   code: {

@@ -72,7 +72,7 @@ export function FormField({
         kind={kind === 'text' ? 'ascii' : 'numericText'}
         label={t(`convert.fields.${LABELS[kind][name]}`)}
         value={form[name]}
-        placeholder={examples?.[name === 'firstField' ? 0 : 1]}
+        example={examples?.[name === 'firstField' ? 0 : 1]}
         maxLength={MAX_COORDINATE_TEXT_LENGTH}
         error={error && getCoordinateErrorMessage(t, error)}
         leading={

@@ -19,7 +19,7 @@ export function LocusFields({input}: {input: LocusInput}): ReactElement {
       {input.kind === 'bearing' ? (
         <MeasurementField
           label={t('coordinateTools.intersection.bearingFrom', {name})}
-          placeholder="72"
+          example="72"
           text={draft.bearing}
           unit={draft.angleUnit}
           units={ANGLE_UNITS}
@@ -29,7 +29,7 @@ export function LocusFields({input}: {input: LocusInput}): ReactElement {
       ) : (
         <MeasurementField
           label={t('coordinateTools.intersection.radiusAround', {name})}
-          placeholder="250"
+          example="250"
           text={draft.radius}
           unit={input.lengthUnit}
           units={LENGTH_UNITS}

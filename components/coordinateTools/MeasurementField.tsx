@@ -11,7 +11,7 @@ import {TextField} from '../common/TextField';
 
 interface MeasurementFieldProps<Unit> {
   label: string;
-  placeholder: string;
+  example: string;
   text: string;
   unit: Unit;
   units: readonly Unit[];
@@ -31,7 +31,7 @@ const MAX_TEXT_LENGTH = 32;
 /** A bearing or a distance, with the switch for its unit. */
 export function MeasurementField<Unit extends AngleUnit | LengthUnit>({
   label,
-  placeholder,
+  example,
   text,
   unit,
   units,
@@ -44,7 +44,7 @@ export function MeasurementField<Unit extends AngleUnit | LengthUnit>({
       kind="decimal"
       label={label}
       value={text}
-      placeholder={placeholder}
+      example={example}
       maxLength={MAX_TEXT_LENGTH}
       error={measurement.ok ? null : getErrorMessage(t, measurement.error)}
       onChangeText={changedText => onChange(changedText, unit)}

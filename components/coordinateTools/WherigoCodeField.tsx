@@ -32,7 +32,7 @@ export function WherigoCodeField({
       kind="integer"
       label={t('coordinateTools.reverseWherigo.code', {number: index + 1})}
       value={code}
-      placeholder={EXAMPLE_CODES[index]}
+      example={EXAMPLE_CODES[index]}
       maxLength={MAX_TEXT_LENGTH}
       error={
         isPending || isWherigoCode(code)

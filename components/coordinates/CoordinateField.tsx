@@ -14,7 +14,6 @@ import {TextField} from '../common/TextField';
 import {LocationNotice} from '../location/LocationNotice';
 import {CandidateChoice} from './CandidateChoice';
 import {CoordinateSourceButtons} from './CoordinateSourceButtons';
-import {EXAMPLE_POINT} from './examplePoint';
 import {getCoordinateErrorMessage} from './getCoordinateErrorMessage';
 
 interface CoordinateFieldProps {
@@ -23,6 +22,8 @@ interface CoordinateFieldProps {
   input: CoordinateInput;
   onChange: (value: string) => void;
 }
+
+const EXAMPLE_TEXT = 'N47 22.327 E8 32.561';
 
 /** The width of degrees and minutes at the default text size, with padding. */
 const SINGLE_LINE_WIDTH = 284;
@@ -75,11 +76,8 @@ export function CoordinateField({
         kind="numericText"
         label={label}
         value={getText()}
-        placeholder={
-          locationStatus
-            ? t('coordinates.myLocation')
-            : formatDegreesMinutes(EXAMPLE_POINT)
-        }
+        example={locationStatus ? undefined : EXAMPLE_TEXT}
+        placeholder={t('coordinates.myLocation')}
         maxLength={MAX_COORDINATE_TEXT_LENGTH}
         error={error && getCoordinateErrorMessage(t, error)}
         hint={getHint()}

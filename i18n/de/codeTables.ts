@@ -57,7 +57,6 @@ export const codeTables: Translation<typeof source> = {
   },
   encode: {
     inputLabel: 'Dein Text',
-    example: 'z. B. {{example}}',
     outputLabel: 'In Symbolen',
     placeholder: 'Die Symbole erscheinen hier, während du tippst.',
     passThroughLabel: '{{text}}, nicht in dieser Tabelle',

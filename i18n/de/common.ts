@@ -19,6 +19,7 @@ export const common: Translation<typeof source> = {
   copy: 'Kopieren',
   copyValue: '{{label}} kopieren',
   done: 'Fertig',
+  example: 'z. B. {{example}}',
   go: 'Los',
   hideKeyboard: 'Tastatur ausblenden',
   map: 'Karte',

@@ -54,7 +54,6 @@ export const codeTables = {
   },
   encode: {
     inputLabel: 'Your text',
-    example: 'e.g. {{example}}',
     outputLabel: 'In symbols',
     placeholder: 'The symbols appear here as you type.',
     passThroughLabel: '{{text}}, not in this table',

@@ -16,6 +16,7 @@ export const common = {
   copy: 'Copy',
   copyValue: 'Copy {{label}}',
   done: 'Done',
+  example: 'e.g. {{example}}',
   go: 'Go',
   hideKeyboard: 'Hide keyboard',
   map: 'Map',

@@ -59,7 +59,6 @@ export const codeTables: Translation<typeof source> = {
   },
   encode: {
     inputLabel: 'Votre texte',
-    example: 'p. ex. {{example}}',
     outputLabel: 'En symboles',
     placeholder: 'Les symboles s’affichent ici au fil de la saisie.',
     passThroughLabel: '{{text}}, absent de cette table',

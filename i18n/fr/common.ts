@@ -19,6 +19,7 @@ export const common: Translation<typeof source> = {
   copy: 'Copier',
   copyValue: 'Copier\u00a0: {{label}}',
   done: 'Terminé',
+  example: 'ex. {{example}}',
   go: 'Y aller',
   hideKeyboard: 'Masquer le clavier',
   map: 'Carte',

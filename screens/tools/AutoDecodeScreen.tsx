@@ -41,7 +41,7 @@ export function AutoDecodeScreen({
       <Card>
         <PuzzleTextField
           label={t('tools.autoDecode.input')}
-          placeholder={EXAMPLE}
+          example={EXAMPLE}
           value={draft.text}
           onChangeText={text => updateDraft({text})}
         />

@@ -74,7 +74,7 @@ export function NumberSystemsScreen(): ReactElement {
         <TextField
           kind={sourceBase > 10 ? 'ascii' : 'signedDecimal'}
           label={t('tools.shared.number')}
-          placeholder={example}
+          example={example}
           maxLength={MAX_NUMBER_TEXT_LENGTH}
           value={draft.text}
           onChangeText={text => updateDraft({text})}

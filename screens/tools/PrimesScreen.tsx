@@ -80,7 +80,7 @@ export function PrimesScreen(): ReactElement {
           label={t(
             mode === 'nth' ? 'tools.primes.index' : 'tools.shared.number',
           )}
-          placeholder={example}
+          example={example}
           maxLength={MAX_NUMBER_TEXT_LENGTH}
           value={text}
           onChangeText={changedText => updateDraft({text: changedText})}

@@ -71,7 +71,7 @@ export function ProjectionScreen(): ReactElement {
         />
         <MeasurementField
           label={t('coordinateTools.bearing')}
-          placeholder="72"
+          example="72"
           text={draft.bearing}
           unit={draft.angleUnit}
           units={ANGLE_UNITS}
@@ -82,7 +82,7 @@ export function ProjectionScreen(): ReactElement {
         />
         <MeasurementField
           label={t('coordinateTools.distance')}
-          placeholder="250"
+          example="250"
           text={draft.distance}
           unit={lengthUnit}
           units={LENGTH_UNITS}

@@ -74,7 +74,8 @@ export function RomanScreen(): ReactElement {
     return {
       value: isSource ? draft.text : (output.text ?? ''),
       error: isSource ? output.error : null,
-      placeholder: draft.text === '' ? EXAMPLES[source] : '—',
+      example: draft.text === '' ? EXAMPLES[source] : undefined,
+      placeholder: '—',
       maxLength: MAX_NUMBER_TEXT_LENGTH,
       onChangeText: text => updateDraft({text, source}),
     };

@@ -85,7 +85,8 @@ export function TemperatureScreen(): ReactElement {
               kind="signedDecimal"
               selectTextOnFocus
               label={label}
-              placeholder={draft.text === '' ? FIELDS[scale].example : '—'}
+              example={draft.text === '' ? FIELDS[scale].example : undefined}
+              placeholder="—"
               maxLength={MAX_NUMBER_TEXT_LENGTH}
               value={value}
               onChangeText={text => updateDraft({text, scale})}

@@ -56,7 +56,7 @@ export function VigenereScreen(): ReactElement {
       controls={
         <TextField
           label={t('tools.vigenere.key')}
-          placeholder={EXAMPLE_KEY}
+          example={EXAMPLE_KEY}
           maxLength={MAX_TEXT_LENGTH}
           value={draft.key}
           onChangeText={key => updateDraft({key})}

@@ -66,7 +66,7 @@ export function EncodePanel({
             {modeSwitch}
             <TextField
               label={t('codeTables.encode.inputLabel')}
-              placeholder={t('codeTables.encode.example', {example})}
+              example={example}
               value={draft.text}
               onChangeText={text => updateDraft({text})}
               maxLength={MAX_MESSAGE_LENGTH}

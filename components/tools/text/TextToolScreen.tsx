@@ -67,7 +67,7 @@ export function TextToolScreen<Draft extends {text: string}>({
         <PuzzleTextField
           label={t('tools.shared.input')}
           kind={inputKind}
-          placeholder={example}
+          example={example}
           value={draft.text}
           onChangeText={onChangeText}
           error={output?.error}

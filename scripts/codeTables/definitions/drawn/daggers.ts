@@ -1,7 +1,7 @@
 import svgPath from 'svgpath';
 import type {Point} from '../../pathData';
 import type {CodeTableDefinition} from '../../types';
-import {createFilledGlyphs, placePath} from './glyphs';
+import {createFilledGlyphs, positionPath} from './glyphs';
 
 /** A dagger on the x axis, with its pommel at 0. */
 const DAGGER =
@@ -9,7 +9,7 @@ const DAGGER =
 const DAGGER_LENGTH = 100;
 
 function createDagger(pommel: Point, tip: Point): string {
-  return placePath(pommel, tip, length =>
+  return positionPath(pommel, tip, length =>
     svgPath(DAGGER)
       .scale(length / DAGGER_LENGTH)
       .toString(),

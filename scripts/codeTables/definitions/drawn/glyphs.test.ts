@@ -1,5 +1,5 @@
 import svgPath from 'svgpath';
-import {createStrokedGlyphs, placePath} from './glyphs';
+import {createStrokedGlyphs, positionPath} from './glyphs';
 
 describe('createStrokedGlyphs', () => {
   it('keeps the filled details beside the stroked path', () => {
@@ -20,9 +20,13 @@ describe('createStrokedGlyphs', () => {
   });
 });
 
-describe('placePath', () => {
+describe('positionPath', () => {
   it('maps the x axis onto the line from start to end', () => {
-    const pathData = placePath([50, 10], [20, 50], length => `M0 0H${length}`);
+    const pathData = positionPath(
+      [50, 10],
+      [20, 50],
+      length => `M0 0H${length}`,
+    );
 
     expect(svgPath(pathData).round(1).toString()).toBe('M50 10L20 50');
   });

@@ -47,7 +47,7 @@ export function createCircles(radius: number, ...centers: Point[]): string {
  * Lays a shape along the line from `start` to `end`. `createPath` draws it on
  * the x axis, from 0 to the `length` of that line.
  */
-export function placePath(
+export function positionPath(
   start: Point,
   end: Point,
   createPath: (length: number) => string,

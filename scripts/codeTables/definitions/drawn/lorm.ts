@@ -1,7 +1,7 @@
 import {createCircle, THIN_STROKE} from '../../pathData';
 import type {Point} from '../../pathData';
 import type {CodeTableDefinition} from '../../types';
-import {createCircles, createStrokedGlyphs, placePath} from './glyphs';
+import {createCircles, createStrokedGlyphs, positionPath} from './glyphs';
 
 /** An open left hand, palm up. The fingers are centred on x = 38, 52, 66, 80. */
 const HAND =
@@ -10,7 +10,7 @@ const ARROWHEAD_LENGTH = 7;
 const TAP_RADIUS = 6;
 
 function createArrow(start: Point, end: Point): string {
-  return placePath(start, end, length => {
+  return positionPath(start, end, length => {
     const barbX = length - ARROWHEAD_LENGTH;
     return `M0 0H${length}M${barbX} -6L${length} 0L${barbX} 6`;
   });

@@ -1,10 +1,10 @@
 import svgPath from 'svgpath';
 import type {Point} from '../../pathData';
 import type {CodeTableDefinition} from '../../types';
-import {createFilledGlyphs, placePath} from './glyphs';
+import {createFilledGlyphs, positionPath} from './glyphs';
 
 function createWedge(head: Point, tip: Point): string {
-  return placePath(
+  return positionPath(
     head,
     tip,
     length =>
