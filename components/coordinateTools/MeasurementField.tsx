@@ -8,10 +8,13 @@ import type {
 import type {AngleUnit, LengthUnit} from '../../domain/geodesy/units';
 import {SegmentedControl} from '../common/SegmentedControl';
 import {TextField} from '../common/TextField';
+import type {TextFieldProps} from '../common/TextField';
 
-interface MeasurementFieldProps<Unit> {
+interface MeasurementFieldProps<Unit> extends Pick<
+  TextFieldProps,
+  'example' | 'placeholder'
+> {
   label: string;
-  example: string;
   text: string;
   unit: Unit;
   units: readonly Unit[];
@@ -32,6 +35,7 @@ const MAX_TEXT_LENGTH = 32;
 export function MeasurementField<Unit extends AngleUnit | LengthUnit>({
   label,
   example,
+  placeholder,
   text,
   unit,
   units,
@@ -45,6 +49,7 @@ export function MeasurementField<Unit extends AngleUnit | LengthUnit>({
       label={label}
       value={text}
       example={example}
+      placeholder={placeholder}
       maxLength={MAX_TEXT_LENGTH}
       error={measurement.ok ? null : getErrorMessage(t, measurement.error)}
       onChangeText={changedText => onChange(changedText, unit)}

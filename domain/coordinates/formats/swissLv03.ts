@@ -6,7 +6,7 @@ import {createSwissFinder} from '../parser/createSwissFinder';
 import type {SwissGridError} from '../swissGrid';
 import type {LatLon} from '../types';
 
-const OFFSET_TO_LV95 = {easting: 2_000_000, northing: 1_000_000};
+export const OFFSET_TO_LV95 = {easting: 2_000_000, northing: 1_000_000};
 
 /** `683 386 / 247 395` */
 export const swissLv03Format: CoordinateFormat = {
