@@ -36,8 +36,12 @@ describe('replaceCalculation', () => {
   it.each([
     ['expression', '12|×3+4', '40|'],
     ['expression', 'A+B|', '7|'],
-    ['template', 'N 47° 22.100+23| E', 'N 47° 22.123| E'],
-    ['template', 'N 47° 22.1(3+4)|', 'N 47° 22.17|'],
+    ['template', 'N 47° 22.100+23| E', 'N 47° 22.(123)| E'],
+    ['template', 'N 47° 22.100-58|', 'N 47° 22.(42)|'],
+    ['template', 'N 47° 22.(100×1.5+20|)', 'N 47° 22.(170|)'],
+    ['prose', 'Station 1: 7+5|', 'Station 1: 12|'],
+    ['prose', '10 : 2|', '5|'],
+    ['template', 'N 47° 22.1(3+4)|', 'N 47° 22.1(7)|'],
     ['prose', 'windows 12 × 3|', 'windows 36|'],
     ['prose', 'B: 12×3|', 'B: 36|'],
     ['prose', 'C = 1.5×4|', 'C = 6|'],
@@ -52,6 +56,9 @@ describe('replaceCalculation', () => {
     ['expression', '12×|'],
     ['expression', '042|'],
     ['template', 'N 47° 22.(Z-3+4|'],
+    ['template', 'N 47° 22.(Z:3+4|)'],
+    ['template', 'N 47° 22.(Z x 3+4|)'],
+    ['template', 'N 47° 22.(2+3|×4)'],
     ['prose', 'steps - 3+4|'],
   ] as const)('in %s finds nothing in %s', (content, text) => {
     expect(replaceCalculation(createField(text), content, values)).toBeNull();

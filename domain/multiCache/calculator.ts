@@ -7,6 +7,7 @@ import type {VariableValues} from './expression/expression';
 import {formatOperand} from './expression/formatOperand';
 import {normalizeFormula} from './expression/normalizeFormula';
 import {parseExpression} from './expression/parseExpression';
+import {findMatches} from './findMatches';
 import type {TextRange} from './formulaError';
 
 export interface FieldState {
@@ -17,11 +18,10 @@ export interface FieldState {
 /** `expression` is one calculation; `template` and `prose` may contain some. */
 export type FieldContent = 'expression' | 'template' | 'prose';
 
-/** Matches up to the last position that a calculation cannot reach across. */
-const CALCULATION_BOUNDARIES = {
-  template: /^[^]*[°.,'"]/,
-  prose: /^[^]*(?:[=\n]|[a-z]: )/i,
-};
+/** Matches up to the last equals sign, line break or label such as `Stage 1: `. */
+const PROSE_BOUNDARY = /^[^]*(?:[=\n]|\S: )/;
+/** The calculation goes on after the cursor, with higher precedence. */
+const CONTINUATION = /^(?:\w| *[*/·^²³])/;
 
 export function insertText(
   {text, selection}: FieldState,
@@ -57,7 +57,14 @@ export function replaceCalculation(
     const formula = field.text.slice(selection.start, selection.end);
     const valueText = calculateValueText(formula, values);
     if (valueText !== null) {
-      return insertText({text: field.text, selection}, valueText);
+      // Brackets keep computed decimals subject to the check of their length.
+      const needsBrackets =
+        content === 'template' &&
+        getBracketDepth(field.text, selection.start) === 0;
+      return insertText(
+        {text: field.text, selection},
+        needsBrackets ? `(${valueText})` : valueText,
+      );
     }
   }
   return null;
@@ -74,8 +81,11 @@ function listCandidateRanges(
     return [{start: 0, end: text.length}];
   }
   const {end} = selection;
-  const boundary = CALCULATION_BOUNDARIES[content].exec(text.slice(0, end));
-  const offset = boundary?.[0].length ?? 0;
+  const isAfterGroup = /[)\]}]/.test(text.charAt(end - 1));
+  if (!isAfterGroup && CONTINUATION.test(normalizeFormula(text.slice(end)))) {
+    return [];
+  }
+  const offset = findBoundary(text.slice(0, end), content);
   const tail = normalizeFormula(text.slice(offset, end));
   const ranges: TextRange[] = [];
   for (let index = 0; index < tail.length; index++) {
@@ -86,6 +96,24 @@ function listCandidateRanges(
   return ranges;
 }
 
+/** Returns the last index of `text` that a calculation cannot reach across. */
+function findBoundary(text: string, content: 'template' | 'prose'): number {
+  if (content === 'prose') {
+    return PROSE_BOUNDARY.exec(text)?.[0].length ?? 0;
+  }
+  const lastMark = findMatches(normalizeFormula(text), /[°.,'"]/g)
+    .filter(({index}) => getBracketDepth(text, index) === 0)
+    .pop();
+  return lastMark ? lastMark.index + 1 : 0;
+}
+
+function getBracketDepth(text: string, index: number): number {
+  const head = text.slice(0, index);
+  return (
+    findMatches(head, /[([{]/g).length - findMatches(head, /[)\]}]/g).length
+  );
+}
+
 /** After an operator no calculation starts: `A-3+4` is not `A-7`. */
 function isCalculationStart(text: string, index: number): boolean {
   const isWordStart =
@@ -93,7 +121,7 @@ function isCalculationStart(text: string, index: number): boolean {
   return (
     isWordStart &&
     /[\w([{]/.test(text[index]) &&
-    !/[+*/·^-]/.test(text.slice(0, index).trimEnd().slice(-1))
+    !/(?:[+*/·^:-]|\bx)$/.test(text.slice(0, index).trimEnd())
   );
 }
 
