@@ -37,7 +37,7 @@ export function KeypadKey({
     <Touchable
       aria-label={spokenLabel}
       onPress={() => onPress()}
-      style={styles.target}>
+      style={isCommand ? styles.commandTarget : styles.target}>
       <View
         style={[
           styles.key,
@@ -60,6 +60,8 @@ export function KeypadKey({
 
 const styles = StyleSheet.create({
   target: {flex: 1, padding: 3},
+  // A command starts at the width of its label, which varies by language.
+  commandTarget: {flexGrow: 1, flexShrink: 1, padding: 3},
   key: {
     height: MIN_TOUCH_SIZE,
     flexDirection: 'row',

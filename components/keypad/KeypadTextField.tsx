@@ -25,6 +25,7 @@ export function KeypadTextField({
   const {t} = useTranslation();
   const {activeMethod, openKeypad, inputProps} = useKeypadField({
     id: useId(),
+    isMultiline: fieldProps.multiline,
     content,
     value,
     maxLength,

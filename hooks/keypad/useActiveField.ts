@@ -3,6 +3,9 @@ import {useCallback, useEffect, useRef, useState} from 'react';
 import type {Dispatch, SetStateAction} from 'react';
 import type {ActiveField} from './KeypadContext';
 
+/** Android runs a focus command before a `showSoftInputOnFocus` change of the same frame. */
+const REFOCUS_DELAY_MS = 50;
+
 /** Holds the active field of a screen, which is reset when the screen is left. */
 export function useActiveField(): [
   ActiveField | null,
@@ -18,20 +21,37 @@ export function useActiveField(): [
     previousFieldRef.current = activeField;
     if (!activeField) {
       previousField?.inputRef.current?.blur();
-    } else if (previousField && needsRefocus(previousField, activeField)) {
-      // The system keyboard hides only on a blur and shows only on a focus.
-      activeField.inputRef.current?.blur();
-      activeField.inputRef.current?.focus();
+    } else if (
+      previousField &&
+      previousField.inputMethod !== activeField.inputMethod
+    ) {
+      return switchInputMethod(
+        activeField,
+        previousField.id === activeField.id,
+      );
     }
   }, [activeField]);
 
   return [activeField, setActiveField];
 }
 
-/** A newly focused field has already opened the system keyboard by itself. */
-function needsRefocus(previous: ActiveField, next: ActiveField): boolean {
-  return (
-    previous.inputMethod !== next.inputMethod &&
-    (previous.id === next.id || next.inputMethod === 'keypad')
-  );
+/**
+ * The system keyboard hides only on a blur and shows only on a focus. Returns a
+ * function that cancels a pending focus.
+ */
+function switchInputMethod(
+  {inputRef, inputMethod}: ActiveField,
+  isSameField: boolean,
+): (() => void) | undefined {
+  const input = inputRef.current;
+  if (isSameField) {
+    input?.blur();
+    const timer = setTimeout(() => input?.focus(), REFOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }
+  if (inputMethod === 'keypad') {
+    input?.blur();
+    input?.focus();
+  }
+  return undefined;
 }

@@ -7,6 +7,7 @@ import {
 } from 'react';
 import type {RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
 import type {TextInput, TextInputProps} from 'react-native';
 import type {FieldContent} from '../../domain/multiCache/calculator';
 import type {TextRange} from '../../domain/multiCache/formulaError';
@@ -23,6 +24,7 @@ interface KeypadFieldOptions {
   value: string;
   maxLength: number;
   onChangeText: (text: string) => void;
+  isMultiline?: boolean;
   action?: KeypadAction;
 }
 
@@ -44,6 +46,7 @@ export function useKeypadField({
   value,
   maxLength,
   onChangeText,
+  isMultiline = false,
   action,
 }: KeypadFieldOptions): KeypadField {
   const {t} = useTranslation();
@@ -102,6 +105,9 @@ export function useKeypadField({
       value,
       selection: requestedSelection,
       showSoftInputOnFocus: inputMethod === 'keyboard',
+      // iOS loses `showSoftInputOnFocus` when a recycled view changes `multiline`.
+      multiline: isMultiline || Platform.OS === 'ios',
+      submitBehavior: isMultiline ? 'newline' : 'blurAndSubmit',
       onChangeText: text => changeText(text),
       onFocus: () => activateField(inputMethod),
       onSelectionChange(event) {

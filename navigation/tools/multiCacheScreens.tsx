@@ -7,6 +7,7 @@ import {ProjectScreen} from '../../screens/multiCache/ProjectScreen';
 import {StageScreen} from '../../screens/multiCache/StageScreen';
 import {VariableScreen} from '../../screens/multiCache/VariableScreen';
 import type {RootNavigation, ToolsRoutes} from '../routes';
+import {EDGE_SWIPE_OPTIONS} from '../screenOptions';
 import {ToolsStack} from './ToolsStack';
 
 export type MultiCacheRoutes = {
@@ -28,6 +29,7 @@ export const MULTI_CACHE_SCREENS = (
     <ToolsStack.Screen
       name="MultiCacheList"
       getComponent={() => ProjectListScreen}
+      options={EDGE_SWIPE_OPTIONS}
     />
     <ToolsStack.Screen
       name="MultiCacheProject"

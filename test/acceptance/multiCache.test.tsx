@@ -107,6 +107,16 @@ describe('the project list', () => {
     expect(screen.getByText('Ridge walk')).toBeVisible();
   });
 
+  it('opens a project after a cancelled swipe', async () => {
+    await renderProjectList([RIDGE]);
+
+    fireEvent(screen.getByText('Ridge walk'), 'swipeableOpenStartDrag');
+    fireEvent(screen.getByText('Ridge walk'), 'touchStart');
+    await openProject('Ridge walk');
+
+    expect(screen.getByText('All 2 values found')).toBeVisible();
+  });
+
   it('refuses a new project at the size limit', async () => {
     await renderProjectList(createProjectsOfSize(MAX_PROJECTS_BYTE_COUNT));
 

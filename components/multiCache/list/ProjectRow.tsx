@@ -60,7 +60,10 @@ export const ProjectRow = memo(function SwipeableProjectCard({
         styles.container,
         isSwiped && {backgroundColor: colors.error},
       ]}>
-      <View style={[styles.card, {backgroundColor: colors.card}]}>
+      <View
+        // A cancelled drag closes the row without an event. An open row gets no touches.
+        onTouchStart={() => setIsSwiped(false)}
+        style={[styles.card, {backgroundColor: colors.card}]}>
         <Touchable
           accessibilityActions={[
             {name: 'delete', label: t('multiCache.deletion.delete')},

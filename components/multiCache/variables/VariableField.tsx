@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: 50,
     paddingHorizontal: 2,
-    paddingVertical: 8,
+    paddingVertical: 13,
     fontFamily: FONTS.mono,
     fontSize: 18,
     textAlign: 'center',
