@@ -162,6 +162,23 @@ describe('number of decimals', () => {
     expect(listReadings('N 46° 12.5(B*C)')).toContain('N 46° 12.506');
   });
 
+  it('combines the readings of both axes', () => {
+    expect(listReadings('N 46° 12.(F*N) E 006° 09.(E*F)')).toContain(
+      'N 46° 12.420 E 006° 09.030',
+    );
+  });
+
+  it.each([
+    ['N 47° 22.812 + CDE', 'N 47° 23.157'],
+    ['E 007° 59.(812+CDE)', 'E 008° 00.157'],
+  ])('offers to carry %s to %s', (template, expected) => {
+    expect(listReadings(template)).toContain(expected);
+  });
+
+  it('does not carry beyond the pole', () => {
+    expect(listReadings('N 89° 59.812+CDE')).toEqual(['N 89° 59.1157']);
+  });
+
   it('flags more than three decimals', () => {
     const {warning} = solveTemplate('N 46° 12.(F+N)AB');
 

@@ -3,7 +3,7 @@ import {joinRanges} from './formulaError';
 import type {FormulaError} from './formulaError';
 import {listMissingVariables, resolveVariables} from './resolveVariables';
 import type {ResolvedVariables, VariableInputs} from './resolveVariables';
-import {PADDINGS, checkDecimals, padDecimals} from './template/decimals';
+import {checkDecimals, listAxisReadings} from './template/decimals';
 import type {DecimalsWarning} from './template/decimals';
 import {calculateAxisValue, evaluateAxis} from './template/evaluateAxis';
 import {findPositionProblem, locatePoint} from './template/locatePoint';
@@ -19,9 +19,9 @@ export interface Reading extends RenderedTemplate {
   point: LatLon | null;
 }
 
-interface SolvedTemplate extends RenderedTemplate {
+export interface SolvedTemplate extends RenderedTemplate {
   status: 'solved';
-  /** Several if the decimals are short: 12.42 is 12.420 or 12.042. */
+  /** With a warning there may be several: 12.42 is 12.420 or 12.042. */
   readings: Reading[];
   warning: DecimalsWarning | null;
 }
@@ -103,30 +103,21 @@ function solveTemplate(
     lines: literalReading.lines,
     readings:
       warnings.length > 0
-        ? listPaddedReadings(template, axisDigits)
+        ? listReadings(template, axisDigits)
         : [literalReading],
-    // Picking a reading settles short decimals, but not long ones.
-    warning:
-      warnings.find(({code}) => code === 'too-many-decimals') ??
-      warnings[0] ??
-      null,
+    warning: warnings[0] ?? null,
   };
 }
 
-function listPaddedReadings(
+/** Combines each reading of one axis with each reading of the other. */
+function listReadings(
   template: ParsedTemplate,
   axisDigits: string[][],
 ): Reading[] {
-  const readings = PADDINGS.map(padding =>
-    createReading(
-      template,
-      template.axes.map((axis, index) =>
-        padDecimals(axis, axisDigits[index], padding),
-      ),
-    ),
+  const [firstReadings, secondReadings = [[]]] = template.axes.map(
+    (axis, index) => listAxisReadings(axis, axisDigits[index]),
   );
-  return readings.filter(
-    (reading, index) =>
-      readings.findIndex(({text}) => text === reading.text) === index,
+  return firstReadings.flatMap(first =>
+    secondReadings.map(second => createReading(template, [first, second])),
   );
 }

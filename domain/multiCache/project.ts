@@ -28,7 +28,7 @@ const templateSchema = z.string().max(MAX_TEMPLATE_LENGTH);
 const expressionSchema = z.string().max(MAX_EXPRESSION_LENGTH);
 
 /**
- * The text of the reading picked for a result with too few decimals. It
+ * The text of the reading picked for a result without three decimals. It
  * applies only while the result still offers that reading.
  */
 const pickedReadingSchema = z.string();

@@ -1,7 +1,6 @@
 /** Each function returns the fields of a project that an edit changes. */
 import type {MultiCacheProject, Stage, WordSource} from './project';
 import {resolveVariables} from './resolveVariables';
-import type {Candidate} from './search/searchCandidates';
 import {VARIABLE_NAMES} from './variables';
 import type {VariableMap, VariableName} from './variables';
 import {calculateWordValue} from './wordValue';
@@ -91,20 +90,6 @@ export function editWordSource(
   return followsWordSource(project, name)
     ? applyWordSource(project, name, source)
     : {wordSources: {...project.wordSources, [name]: source}};
-}
-
-/** Fills in the values of a candidate for `stageId`, or else for the final. */
-export function applyCandidate(
-  project: MultiCacheProject,
-  stageId: string | undefined,
-  {inputs, text: pickedReading}: Candidate,
-): ProjectChanges {
-  return {
-    ...setVariableInputs(project, inputs),
-    ...(stageId
-      ? updateStage(project, stageId, {pickedReading})
-      : {pickedReading}),
-  };
 }
 
 export function appendStage(

@@ -9,7 +9,7 @@ export type ResultStatus =
   | 'incomplete'
   /** The user must pick a reading. */
   | 'ambiguous'
-  /** There is a point, but its minutes lack exactly three decimals. */
+  /** The only reading lacks exactly three decimals; the user must confirm it. */
   | 'flagged'
   | 'solved';
 

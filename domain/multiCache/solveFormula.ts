@@ -1,5 +1,5 @@
 import {evaluateParsedTemplate} from './evaluateTemplate';
-import type {Reading, TemplateResult} from './evaluateTemplate';
+import type {Reading, SolvedTemplate, TemplateResult} from './evaluateTemplate';
 import {listVariableReferences} from './expression/expression';
 import type {VariableReference} from './expression/expression';
 import {findMatches} from './findMatches';
@@ -21,7 +21,7 @@ export interface FormulaSolution {
   result: TemplateResult;
   /** Null for an empty formula. */
   error: FormulaError | null;
-  /** Null unless the result has one reading or the user has picked one. */
+  /** For a result with a warning, null until the user has picked a reading. */
   reading: Reading | null;
   positionProblem: PositionProblem | null;
   summary: ResultSummary;
@@ -41,9 +41,7 @@ export function solveFormula(
     ? evaluateParsedTemplate(parsed.value, variables)
     : {status: 'error', error: parsed.error};
   const reading =
-    result.status === 'solved'
-      ? selectReading(result.readings, pickedReading)
-      : null;
+    result.status === 'solved' ? selectReading(result, pickedReading) : null;
   return {
     template,
     references: template
@@ -84,23 +82,18 @@ function getStatus(
     return 'pending';
   }
   if (!reading) {
-    return 'ambiguous';
-  }
-  const isSettledByPick =
-    result.warning?.code === 'too-few-decimals' && result.readings.length > 1;
-  if (result.warning && !isSettledByPick) {
-    return 'flagged';
+    return result.readings.length > 1 ? 'ambiguous' : 'flagged';
   }
   return reading.point ? 'solved' : 'incomplete';
 }
 
 function selectReading(
-  readings: readonly Reading[],
+  {readings, warning}: SolvedTemplate,
   pickedReading: string | undefined,
 ): Reading | null {
-  return readings.length === 1
-    ? readings[0]
-    : (readings.find(({text}) => text === pickedReading) ?? null);
+  return warning
+    ? (readings.find(({text}) => text === pickedReading) ?? null)
+    : readings[0];
 }
 
 /** Keeps the variable fields on screen while a formula is half typed. */

@@ -68,6 +68,17 @@ describe('short decimals', () => {
   });
 });
 
+describe('surplus decimals', () => {
+  it.each(['22.812+A', '22.1A'])(
+    'in %s yield no point until a reading is picked',
+    minutes => {
+      const template = `N 47° ${minutes} E 008° 32.456`;
+
+      expect(solveWith({template, variables: {A: 345}}).finalPoint).toBeNull();
+    },
+  );
+});
+
 describe('stages', () => {
   it('projects with the values of the project', () => {
     expect(solveProjectionWith({}).point).toEqual({

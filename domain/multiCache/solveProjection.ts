@@ -1,4 +1,5 @@
 import type {LatLon} from '../coordinates/types';
+import {WGS84_ELLIPSOID} from '../geodesy/earthModels';
 import {projectWaypoint} from '../geodesy/sphere';
 import {convertFromMetres, convertToMetres} from '../geodesy/units';
 import type {LengthUnit} from '../geodesy/units';
@@ -21,6 +22,8 @@ export interface ProjectionSolution {
   bearing: QuantitySolution;
   distance: QuantitySolution;
   point: LatLon | null;
+  /** The same projection on the WGS84 ellipsoid, for comparison. */
+  ellipsoidPoint: LatLon | null;
 }
 
 const MAX_BEARING_DEG = 360;
@@ -53,11 +56,16 @@ export function solveProjection(
     },
   );
   if (!origin || bearing.value === null || distance.value === null) {
-    return {bearing, distance, point: null};
+    return {bearing, distance, point: null, ellipsoidPoint: null};
   }
   const distanceM = convertToMetres(distance.value, distanceUnit);
   const point = projectWaypoint(origin, bearing.value, distanceM);
-  return {bearing, distance, point};
+  const ellipsoidPoint = WGS84_ELLIPSOID.projectWaypoint(
+    origin,
+    bearing.value,
+    distanceM,
+  );
+  return {bearing, distance, point, ellipsoidPoint};
 }
 
 function solveQuantity(

@@ -1,5 +1,6 @@
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {measureDisplacements} from '../../domain/multiCache/search/measureDisplacements';
+import type {Displacements} from '../../domain/multiCache/search/measureDisplacements';
 import {searchCandidates} from '../../domain/multiCache/search/searchCandidates';
 import type {
   SearchFilters,
@@ -10,27 +11,22 @@ import type {
   SearchProblem,
   SearchSpaceError,
 } from '../../domain/multiCache/search/searchSpace';
-import type {
-  VariableMap,
-  VariableName,
-} from '../../domain/multiCache/variables';
+import type {VariableName} from '../../domain/multiCache/variables';
 import {useIncrementalTask} from './useIncrementalTask';
 import type {TaskRun} from './useIncrementalTask';
+import type {SearchDraft} from './useSearchDraft';
 
-/** The typed ends of a range. An empty end stands for `DEFAULT_RANGE`'s. */
-interface RangeInput {
-  min?: string;
-  max?: string;
-}
+type RangeEnd = 'min' | 'max';
 
+/** Applies where an end of a range is empty. */
 export const DEFAULT_RANGE = {min: '0', max: '9'};
 
 export interface CandidateSearch {
-  ranges: VariableMap<RangeInput>;
-  setRange: (name: VariableName, range: RangeInput) => void;
+  getRangeText: (name: VariableName, end: RangeEnd) => string;
+  setRangeText: (name: VariableName, end: RangeEnd, text: string) => void;
   rangeError: SearchSpaceError | null;
   combinationCount: number;
-  displacementsM: VariableMap<number> | null;
+  displacements: Displacements | null;
   /** Null while a range or a filter is invalid. */
   run: TaskRun<SearchProgress> | null;
 }
@@ -38,16 +34,20 @@ export interface CandidateSearch {
 /** Searches again whenever `problem`, `filters` or a range changes. */
 export function useCandidateSearch(
   problem: SearchProblem,
+  {inputs, updateInputs}: SearchDraft,
   filters: SearchFilters | null,
 ): CandidateSearch {
-  const [ranges, setRanges] = useState<VariableMap<RangeInput>>({});
+  const rangeTexts = useMemo(
+    () => parseRangeTexts(inputs.ranges),
+    [inputs.ranges],
+  );
   const spaceResult = useMemo(
     () =>
       createSearchSpace(problem, name => ({
-        min: Number(ranges[name]?.min || DEFAULT_RANGE.min),
-        max: Number(ranges[name]?.max || DEFAULT_RANGE.max),
+        min: Number(rangeTexts[`${name}.min`] || DEFAULT_RANGE.min),
+        max: Number(rangeTexts[`${name}.max`] || DEFAULT_RANGE.max),
       })),
-    [problem, ranges],
+    [problem, rangeTexts],
   );
   const space = spaceResult.ok ? spaceResult.value : null;
   const searchTask = useMemo(
@@ -65,11 +65,30 @@ export function useCandidateSearch(
   );
 
   return {
-    ranges,
-    setRange: (name, range) => setRanges({...ranges, [name]: range}),
+    getRangeText: (name, end) =>
+      rangeTexts[`${name}.${end}`] ?? DEFAULT_RANGE[end],
+    setRangeText: (name, end, text) =>
+      updateInputs({
+        ranges: formatRangeTexts({...rangeTexts, [`${name}.${end}`]: text}),
+      }),
     rangeError: spaceResult.ok ? null : spaceResult.error,
     combinationCount: space?.combinationCount ?? 0,
-    displacementsM: displacementRun.progress,
+    displacements: displacementRun.progress,
     run: searchTask && run,
   };
+}
+
+function parseRangeTexts(ranges: string): Partial<Record<string, string>> {
+  return Object.fromEntries(
+    ranges
+      .split(';')
+      .filter(Boolean)
+      .map(entry => entry.split('=')),
+  );
+}
+
+function formatRangeTexts(rangeTexts: Partial<Record<string, string>>): string {
+  return Object.entries(rangeTexts)
+    .map(entry => entry.join('='))
+    .join(';');
 }

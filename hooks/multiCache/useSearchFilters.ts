@@ -1,25 +1,13 @@
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo} from 'react';
 import {formatDegreesMinutes} from '../../domain/coordinates/formats/degreesMinutes';
-import type {LatLon} from '../../domain/coordinates/types';
 import {parseDistance} from '../../domain/geodesy/parseMeasurement';
 import type {Measurement} from '../../domain/geodesy/parseMeasurement';
-import type {LengthUnit} from '../../domain/geodesy/units';
 import type {SearchFilters} from '../../domain/multiCache/search/searchCandidates';
 import {useCoordinateInput} from '../useCoordinateInput';
 import type {CoordinateInput} from '../useCoordinateInput';
-import {useSettings} from '../useSettings';
+import type {SearchDraft} from './useSearchDraft';
 
-interface FilterInputs {
-  checksumKind: 'digitSum' | 'unknownSum';
-  checksum: string;
-  radius: string;
-  radiusUnit: LengthUnit;
-  center: string;
-}
-
-export interface FilterForm {
-  inputs: FilterInputs;
-  updateInputs: (changes: Partial<FilterInputs>) => void;
+export interface FilterForm extends SearchDraft {
   hasInvalidChecksum: boolean;
   radius: Measurement;
   center: CoordinateInput;
@@ -27,20 +15,19 @@ export interface FilterForm {
   filters: SearchFilters | null;
 }
 
-export function useSearchFilters(initialCenter: LatLon | null): FilterForm {
-  const {lengthUnit} = useSettings();
-  const [inputs, setInputs] = useState<FilterInputs>({
-    checksumKind: 'digitSum',
-    checksum: '',
-    radius: '',
-    radiusUnit: lengthUnit,
-    center: initialCenter ? formatDegreesMinutes(initialCenter) : '',
-  });
+export function useSearchFilters({
+  inputs,
+  updateInputs,
+}: SearchDraft): FilterForm {
   const center = useCoordinateInput(inputs.center);
-  // Following the GPS would restart the search at every fix.
-  if (center.locationStatus === 'live' && center.point) {
-    setInputs({...inputs, center: formatDegreesMinutes(center.point)});
-  }
+  const liveCenter = center.locationStatus === 'live' ? center.point : null;
+
+  useEffect(() => {
+    // Following the GPS would restart the search at every fix.
+    if (liveCenter) {
+      updateInputs({center: formatDegreesMinutes(liveCenter)});
+    }
+  }, [liveCenter, updateInputs]);
 
   const {checksumKind} = inputs;
   const checksum = inputs.checksum.trim();
@@ -69,12 +56,5 @@ export function useSearchFilters(initialCenter: LatLon | null): FilterForm {
     radiusM,
   ]);
 
-  return {
-    inputs,
-    updateInputs: changes => setInputs(current => ({...current, ...changes})),
-    hasInvalidChecksum,
-    radius,
-    center,
-    filters,
-  };
+  return {inputs, updateInputs, hasInvalidChecksum, radius, center, filters};
 }

@@ -55,12 +55,18 @@ export const multiCache: Translation<typeof source> = {
     emptyHint:
       'Tippe die Formel so ein, wie sie im Listing steht, oder füge sie ein.',
     errorHint: 'Prüfe die markierte Stelle der Formel und ihre Werte.',
-    pickReading:
-      'Die Minuten haben weniger als drei Dezimalstellen. Wähle, was gemeint ist.',
-    'too-few-decimals':
-      'Die Minuten haben keine Dezimalstellen. Prüfe, ob die Formel vollständig ist.',
-    'too-many-decimals':
-      'Die Minuten haben mehr als drei Dezimalstellen. Vermutlich stimmt ein Wert nicht.',
+    pick: {
+      'too-few-decimals':
+        'Die Minuten haben weniger als drei Nachkommastellen. Wähle, was gemeint ist.',
+      'too-many-decimals':
+        'Die Nachkommastellen ergeben mehr als 999. Entweder gibt es einen Übertrag in die Minuten, oder ein Wert stimmt nicht. Wähle, was gemeint ist.',
+    },
+    confirm: {
+      'too-few-decimals':
+        'Die Minuten haben keine Nachkommastellen. Ergänze die Formel oder hake das Ergebnis an, um es trotzdem zu verwenden.',
+      'too-many-decimals':
+        'Die Minuten haben mehr als drei Nachkommastellen. Prüfe die Werte oder hake das Ergebnis an, um es trotzdem zu verwenden.',
+    },
     'missing-longitude':
       'Die Karte braucht auch die Länge. Ergänze sie in der Formel.',
     'missing-latitude':
@@ -91,7 +97,7 @@ export const multiCache: Translation<typeof source> = {
     keyboard: 'Tastatur',
     backspace: 'Rücktaste',
     calculate: 'Ausrechnen',
-    space: 'Leer',
+    space: 'Leerzeichen',
     nothingToCalculate: 'Am Cursor steht keine vollständige Rechnung.',
   },
   word: {
@@ -107,7 +113,7 @@ export const multiCache: Translation<typeof source> = {
       letterSum: 'Wortwert',
       digitSum: 'Quersumme',
       digitalRoot: 'Einstellige Quersumme',
-      length: 'Länge',
+      length: 'Anzahl Zeichen',
     },
     source: '{{method}} von „{{text}}“',
   },
@@ -156,6 +162,10 @@ export const multiCache: Translation<typeof source> = {
     mapFirst: 'Erste {{limit}} auf Karte',
     unknowns: 'So weit kann jeder Wert das Ergebnis verschieben',
     displacement: '{{name}}: höchstens {{distance}}',
+    severalReadings:
+      'Manche Ergebnisse haben weniger als drei Nachkommastellen. Jede ihrer Lesarten ist ein Kandidat.',
+    invalidCombinations:
+      'Manche Kombinationen ergeben eine negative Zahl, einen Bruch oder zu viele Ziffern. Sie zählen nicht mit.',
     min: 'Von',
     max: 'Bis',
     minOf: 'Kleinster Wert von {{name}}',
@@ -209,7 +219,7 @@ export const multiCache: Translation<typeof source> = {
     'missing-operator':
       'Zwischen zwei Werten fehlt ein Rechenzeichen. Ergänze + - × oder ÷.',
     'ambiguous-separator':
-      'Tausender oder Dezimalstellen? Schreibe 1250 oder 1,2500 statt 1.250.',
+      'Tausender oder Nachkommastellen? Schreibe 1250 oder 1,2500 statt 1.250.',
     'unrecognized-layout':
       'Das ergibt noch keine Koordinaten. Schreibe sie wie N 47° 22.ABC E 008° 32.DEF.',
     'missing-variable': 'Ein Wert fehlt noch.',
@@ -231,7 +241,7 @@ export const multiCache: Translation<typeof source> = {
     'seconds-out-of-range':
       'Die Sekunden müssen 00 bis 59 sein. Prüfe die Werte.',
     'outside-swiss-grid':
-      'Diese Zahlen liegen außerhalb des Schweizer Gitters. Prüfe Formel und Werte.',
+      'Diese Zahlen liegen außerhalb der Landeskoordinaten. Prüfe Formel und Werte.',
     'outside-utm-zone':
       'Diese Zahlen liegen außerhalb der UTM-Zone. Prüfe Formel und Werte.',
     'bearing-out-of-range':

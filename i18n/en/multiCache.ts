@@ -51,12 +51,18 @@ export const multiCache = {
     none: 'No coordinates yet',
     emptyHint: 'Type or paste the formula as the listing writes it.',
     errorHint: 'Check the marked part of the formula and its values.',
-    pickReading:
-      'The minutes have fewer than three decimals. Pick the reading that is meant.',
-    'too-few-decimals':
-      'The minutes have no decimals. Check that the formula is complete.',
-    'too-many-decimals':
-      'The minutes have more than three decimals. A value is probably wrong.',
+    pick: {
+      'too-few-decimals':
+        'The minutes have fewer than three decimals. Pick the reading that is meant.',
+      'too-many-decimals':
+        'The decimals come to more than 999. Either they carry into the minutes or a value is wrong. Pick the reading that is meant.',
+    },
+    confirm: {
+      'too-few-decimals':
+        'The minutes have no decimals. Complete the formula, or tick the result to use it anyway.',
+      'too-many-decimals':
+        'The minutes have more than three decimals. Check the values, or tick the result to use it anyway.',
+    },
     'missing-longitude':
       'The map needs a longitude too. Add it to the formula.',
     'missing-latitude': 'The map needs a latitude too. Add it to the formula.',
@@ -149,6 +155,10 @@ export const multiCache = {
     mapFirst: 'Map the first {{limit}}',
     unknowns: 'How far each value can move the result',
     displacement: '{{name}}: at most {{distance}}',
+    severalReadings:
+      'Some results have fewer than three decimals. Each of their readings is a candidate.',
+    invalidCombinations:
+      'Some combinations give a negative number, a fraction or too many digits. They are left out.',
     min: 'From',
     max: 'To',
     minOf: 'Lowest value of {{name}}',

@@ -59,12 +59,18 @@ export const multiCache: Translation<typeof source> = {
     emptyHint:
       'Saisissez ou collez la formule telle qu’elle figure dans la description.',
     errorHint: 'Vérifiez le passage marqué de la formule et ses valeurs.',
-    pickReading:
-      'Les minutes ont moins de trois décimales. Choisissez la bonne lecture.',
-    'too-few-decimals':
-      'Les minutes n’ont pas de décimales. Vérifiez que la formule est complète.',
-    'too-many-decimals':
-      'Les minutes ont plus de trois décimales. Une valeur est sans doute fausse.',
+    pick: {
+      'too-few-decimals':
+        'Les minutes ont moins de trois décimales. Choisissez la bonne lecture.',
+      'too-many-decimals':
+        'Les décimales dépassent 999. Soit la retenue passe aux minutes, soit une valeur est fausse. Choisissez la bonne lecture.',
+    },
+    confirm: {
+      'too-few-decimals':
+        'Les minutes n’ont pas de décimales. Complétez la formule, ou cochez le résultat pour l’utiliser quand même.',
+      'too-many-decimals':
+        'Les minutes ont plus de trois décimales. Vérifiez les valeurs, ou cochez le résultat pour l’utiliser quand même.',
+    },
     'missing-longitude':
       'La carte a aussi besoin de la longitude. Ajoutez-la à la formule.',
     'missing-latitude':
@@ -99,7 +105,7 @@ export const multiCache: Translation<typeof source> = {
     nothingToCalculate: 'Aucun calcul complet à l’endroit du curseur.',
   },
   word: {
-    open: 'D’un mot',
+    open: 'Depuis un mot',
     title: 'Variable {{name}}',
     subtitle: 'Une valeur tirée d’un mot ou d’un nombre',
     question: 'Question',
@@ -161,6 +167,10 @@ export const multiCache: Translation<typeof source> = {
     mapFirst: 'Les {{limit}} premiers sur la carte',
     unknowns: 'De combien chaque valeur peut déplacer le résultat',
     displacement: '{{name}}\u00a0: au plus {{distance}}',
+    severalReadings:
+      'Certains résultats ont moins de trois décimales. Chacune de leurs lectures est un candidat.',
+    invalidCombinations:
+      'Certaines combinaisons donnent un nombre négatif, une fraction ou trop de chiffres. Elles sont écartées.',
     min: 'De',
     max: 'À',
     minOf: 'Valeur minimale de {{name}}',

@@ -7,7 +7,7 @@ import {EmptyState} from '../../components/common/EmptyState';
 import {ScrollScreen} from '../../components/common/ScrollScreen';
 import {CandidateSearchView} from '../../components/multiCache/search/CandidateSearchView';
 import {formatCandidateValues} from '../../components/multiCache/search/formatCandidateValues';
-import {applyCandidate} from '../../domain/multiCache/projectEdits';
+import {setVariableInputs} from '../../domain/multiCache/projectEdits';
 import type {Candidate} from '../../domain/multiCache/search/searchCandidates';
 import {findSearchTarget} from '../../domain/multiCache/search/searchTarget';
 import {useProject} from '../../hooks/multiCache/useProject';
@@ -32,7 +32,7 @@ export function MissingValuesScreen({
       navigation.goBack();
       if (
         editor?.updateProject(project =>
-          applyCandidate(project, stageId, candidate),
+          setVariableInputs(project, candidate.inputs),
         )
       ) {
         const values = formatCandidateValues(candidate);
@@ -41,7 +41,7 @@ export function MissingValuesScreen({
         );
       }
     },
-    [dispatch, editor, navigation, stageId, t],
+    [dispatch, editor, navigation, t],
   );
   if (!editor || !target) {
     return null;
@@ -73,6 +73,7 @@ export function MissingValuesScreen({
   return (
     <CandidateSearchView
       {...headerProps}
+      targetId={stageId ?? projectId}
       problem={problem.value}
       questions={editor.project.questions}
       pendingLines={pendingLines}

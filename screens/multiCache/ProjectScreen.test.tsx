@@ -1,6 +1,12 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {TextInput} from 'react-native';
 import {FOUNTAINS} from '../../test/fixtures/projects';
-import {enterText, pressButton, pressControl} from '../../test/renderApp';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressControl,
+} from '../../test/renderApp';
 import {focusField, pressKeys, renderProject} from '../../test/renderProjects';
 
 /** A = 3, B = 1, C = 4. */
@@ -68,6 +74,15 @@ describe('result', () => {
     await renderFormula('N 46° 12.(A×C)AB E 006° 09.734');
 
     expect(screen.getByText(/more than three decimals/)).toBeVisible();
+  });
+
+  it('offers Go for a fourth decimal only after a confirmation', async () => {
+    await renderFormula('N 46° 12.(A×C)AB E 006° 09.734');
+    expect(screen.queryByRole('button', {name: 'Go'})).toBeNull();
+
+    await pressControl('radio', /12\.1231/);
+
+    expect(screen.getByRole('button', {name: 'Go'})).toBeVisible();
   });
 
   it('turns 2A into a product with one tap', async () => {
@@ -184,6 +199,28 @@ describe('keypad', () => {
     expect(screen.getByLabelText('Notes').props).toMatchObject({
       value: 'Steps: 42',
       showSoftInputOnFocus: false,
+    });
+  });
+
+  it('focuses the field for the system keyboard only in a later frame', async () => {
+    await renderProject(FOUNTAINS);
+    const focusInput = jest.spyOn(TextInput.prototype, 'focus');
+    focusField('Formula');
+    focusInput.mockClear();
+
+    pressKeys('Keyboard');
+    expect(focusInput).not.toHaveBeenCalled();
+    await advanceTime(100);
+
+    expect(focusInput).toHaveBeenCalledTimes(1);
+  });
+
+  it('gives value fields the native view of the formula on iOS', async () => {
+    await renderProject(FOUNTAINS);
+
+    expect(screen.getByLabelText('Value of A').props).toMatchObject({
+      multiline: true,
+      submitBehavior: 'blurAndSubmit',
     });
   });
 

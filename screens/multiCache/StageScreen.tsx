@@ -2,16 +2,15 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/common/Card';
 import {SegmentedControl} from '../../components/common/SegmentedControl';
-import {CoordinateActions} from '../../components/coordinates/CoordinateActions';
 import {KeypadScreen} from '../../components/keypad/KeypadScreen';
 import {KeypadTextField} from '../../components/keypad/KeypadTextField';
 import {FormulaField} from '../../components/multiCache/formula/FormulaField';
 import {FormulaResultCard} from '../../components/multiCache/formula/FormulaResultCard';
-import {ResultCard} from '../../components/multiCache/formula/ResultCard';
 import {SearchButton} from '../../components/multiCache/search/SearchButton';
 import {DeleteStageButton} from '../../components/multiCache/stages/DeleteStageButton';
 import {getStageName} from '../../components/multiCache/stages/getStageName';
 import {ProjectionFields} from '../../components/multiCache/stages/ProjectionFields';
+import {ProjectionResult} from '../../components/multiCache/stages/ProjectionResult';
 import {VariableGrid} from '../../components/multiCache/variables/VariableGrid';
 import {MAX_NAME_LENGTH} from '../../domain/multiCache/limits';
 import {STAGE_KINDS} from '../../domain/multiCache/project';
@@ -35,7 +34,7 @@ export function StageScreen({
   }
   const {variables} = editor.solution;
   const solution = editor.solution.stages[index];
-  const {stage, summary, point} = solution;
+  const {stage, summary} = solution;
   const name = getStageName(t, stage, index);
 
   const changeStage = (changes: Partial<Stage>): boolean =>
@@ -62,12 +61,11 @@ export function StageScreen({
           onPickReading={pickedReading => changeStage({pickedReading})}
         />
       ) : (
-        <ResultCard
-          label={t('common.result')}
+        <ProjectionResult
+          name={name}
+          projection={solution.projection}
           summary={summary}
-          hint={t('multiCache.projection.hint')}>
-          {point && <CoordinateActions point={point} label={name} />}
-        </ResultCard>
+        />
       )}
       <Card>
         <SegmentedControl

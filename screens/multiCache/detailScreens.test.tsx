@@ -20,6 +20,15 @@ describe('StageScreen', () => {
     expect(screen.getByText('927 m from stage 1')).toBeVisible();
   });
 
+  it('also shows a projection on the ellipsoid', async () => {
+    await renderProject(CHAPEL);
+    await pressButton(/Wayside cross/);
+
+    await enterText('Distance', '5000');
+
+    expect(screen.getByText(/^On the WGS84 ellipsoid/)).toBeVisible();
+  });
+
   it('keeps the formula while the stage is a projection', async () => {
     await renderProject(CHAPEL);
     await pressButton(/Stage 3/);
@@ -98,12 +107,24 @@ describe('MissingValuesScreen', () => {
     expect(await screen.findByText('30 candidates')).toBeVisible();
   });
 
-  it('settles short decimals with the picked candidate', async () => {
+  it('leaves the reading of short decimals to the user', async () => {
     await openSearch({...FOUNTAINS, template: 'N 46° 12.(D×7) E 006° 09.734'});
 
-    await pressButton(/D=6/);
+    await pressButton(/12\.042/);
 
-    expect(screen.getByRole('radio', {name: /12\.042/})).toBeChecked();
+    expect(screen.getByText('Pick a reading')).toBeVisible();
+  });
+
+  it('keeps its ranges and filters when it is left', async () => {
+    await openSearch(FOUNTAINS);
+    await enterText('Highest value of D', '4');
+    await enterText('Checksum', '50');
+
+    await pressButton('Back');
+    await pressButton('Find missing values');
+
+    expect(screen.getByLabelText('Highest value of D')).toHaveDisplayValue('4');
+    expect(screen.getByLabelText('Checksum')).toHaveDisplayValue('50');
   });
 
   it('stops when it is cancelled', async () => {

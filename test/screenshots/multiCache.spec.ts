@@ -74,6 +74,7 @@ defineProjectScreenshot('project-menu', FOUNTAINS, pressRow('Project menu'));
 for (const [name, template] of Object.entries({
   error: 'N 47° 22.(B-C)50 E 008° 32.(2A+100)',
   'short-decimals': 'N 46° 12.(C×10+2) E 006° 09.734',
+  carry: 'N 46° 12.812+ABC E 006° 09.734',
   'long-decimals': 'N 46° 12.(A×C)AB O 006° 09.734',
 })) {
   defineProjectScreenshot(`project-${name}`, {...FOUNTAINS, template});
@@ -89,6 +90,11 @@ defineProjectScreenshot('word', CHAPEL, async page => {
 });
 
 defineProjectScreenshot('search', CHAPEL, openSearch);
+defineProjectScreenshot(
+  'search-readings',
+  {...FOUNTAINS, template: 'N 46° 12.(D×7-14) E 006° 09.734'},
+  openSearch,
+);
 defineProjectScreenshot(
   'search-filtered',
   CHAPEL,

@@ -31,21 +31,22 @@ export function FormulaResultCard({
 
   return (
     <ResultCard label={label} summary={summary} hint={hint}>
-      {warning && summary.status === 'flagged' && (
-        <Banner message={t(`multiCache.result.${warning.code}`)} />
+      {warning && !reading && (
+        <Banner
+          message={t(
+            `multiCache.result.${readings.length > 1 ? 'pick' : 'confirm'}.${warning.code}`,
+          )}
+        />
       )}
-      {summary.status === 'ambiguous' && (
-        <Banner message={t('multiCache.result.pickReading')} />
-      )}
-      {readings.length === 1 && (
+      {!warning && reading && (
         <ReadingActions
-          reading={readings[0]}
+          reading={reading}
           pointLabel={pointLabel}
           positionProblem={positionProblem}
           isPicked
         />
       )}
-      {readings.length > 1 &&
+      {warning &&
         readings.map(option => (
           <ReadingChoice
             key={option.text}

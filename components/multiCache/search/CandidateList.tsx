@@ -42,7 +42,7 @@ export const CandidateList = memo(function CandidateRows({
           const valuesText = formatCandidateValues(candidate);
           return (
             <Touchable
-              key={valuesText}
+              key={valuesText + candidate.text}
               onPress={() => onPick(candidate)}
               style={styles.row}>
               <AppText variant="mono">{joinAxes(candidate.lines)}</AppText>

@@ -5,6 +5,7 @@ import type {Candidate} from '../../../domain/multiCache/search/searchCandidates
 import type {SearchProblem} from '../../../domain/multiCache/search/searchSpace';
 import type {VariableMap} from '../../../domain/multiCache/variables';
 import {useCandidateSearch} from '../../../hooks/multiCache/useCandidateSearch';
+import {useSearchDraft} from '../../../hooks/multiCache/useSearchDraft';
 import {useSearchFilters} from '../../../hooks/multiCache/useSearchFilters';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import type {ScreenHeaderProps} from '../../common/ScreenHeader';
@@ -15,6 +16,8 @@ import {SearchStatusCard} from './SearchStatusCard';
 import {UnknownsCard} from './UnknownsCard';
 
 interface CandidateSearchViewProps extends ScreenHeaderProps {
+  /** The id of the project or stage that is searched. */
+  targetId: string;
   problem: SearchProblem;
   questions: VariableMap<string> | undefined;
   /** The result so far, with its unknown digits. */
@@ -24,6 +27,7 @@ interface CandidateSearchViewProps extends ScreenHeaderProps {
 }
 
 export function CandidateSearchView({
+  targetId,
   problem,
   questions,
   pendingLines,
@@ -32,8 +36,9 @@ export function CandidateSearchView({
   ...headerProps
 }: CandidateSearchViewProps): ReactElement {
   const {t} = useTranslation();
-  const filterForm = useSearchFilters(initialCenter);
-  const search = useCandidateSearch(problem, filterForm.filters);
+  const draft = useSearchDraft(targetId, initialCenter);
+  const filterForm = useSearchFilters(draft);
+  const search = useCandidateSearch(problem, draft, filterForm.filters);
   const progress = search.run?.progress;
   const countText = progress
     ? t('multiCache.search.count', {count: progress.matchCount})

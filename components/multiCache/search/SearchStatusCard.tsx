@@ -39,11 +39,11 @@ export function SearchStatusCard({
     );
   }
   const {
-    checkedCount = 0,
+    checkedRatio = 0,
     matchCount = 0,
     candidates = [],
   } = run.progress ?? {};
-  const percent = Math.floor((checkedCount * 100) / combinationCount);
+  const percent = Math.floor(checkedRatio * 100);
   const statusText =
     run.status === 'finished' && matchCount === 0
       ? t('multiCache.search.noMatch')

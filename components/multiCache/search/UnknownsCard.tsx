@@ -14,6 +14,7 @@ import {DEFAULT_RANGE} from '../../../hooks/multiCache/useCandidateSearch';
 import type {CandidateSearch} from '../../../hooks/multiCache/useCandidateSearch';
 import {useSettings} from '../../../hooks/useSettings';
 import {AppText} from '../../common/AppText';
+import {Banner} from '../../common/Banner';
 import {Card} from '../../common/Card';
 import {CardHeader} from '../../common/CardHeader';
 import {ErrorText} from '../../common/ErrorText';
@@ -31,13 +32,13 @@ const RANGE_ENDS = ['min', 'max'] as const;
 export function UnknownsCard({
   names,
   questions,
-  search: {ranges, setRange, rangeError, displacementsM},
+  search: {getRangeText, setRangeText, rangeError, displacements},
 }: UnknownsCardProps): ReactElement {
   const {t} = useTranslation();
   const {lengthUnit} = useSettings();
 
   function formatDisplacement(name: VariableName): string {
-    const distanceM = displacementsM?.[name];
+    const distanceM = displacements?.distancesM[name];
     return distanceM === undefined
       ? name
       : t('multiCache.search.displacement', {
@@ -73,10 +74,8 @@ export function UnknownsCard({
                 label={t(`multiCache.search.${end}`)}
                 aria-label={t(`multiCache.search.${end}Of`, {name})}
                 placeholder={DEFAULT_RANGE[end]}
-                value={ranges[name]?.[end] ?? DEFAULT_RANGE[end]}
-                onChangeText={text =>
-                  setRange(name, {...ranges[name], [end]: text})
-                }
+                value={getRangeText(name, end)}
+                onChangeText={text => setRangeText(name, end, text)}
                 style={styles.input}
               />
             </View>
@@ -97,6 +96,14 @@ export function UnknownsCard({
             limit: MAX_COMBINATION_COUNT,
           })}
         />
+      )}
+      {displacements?.hasSeveralReadings && (
+        <Banner message={t('multiCache.search.severalReadings')} />
+      )}
+      {displacements?.hasInvalidCombinations && (
+        <AppText variant="secondary" color="secondaryText">
+          {t('multiCache.search.invalidCombinations')}
+        </AppText>
       )}
     </Card>
   );

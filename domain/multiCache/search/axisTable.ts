@@ -3,7 +3,11 @@ import type {Expression, Operand} from '../expression/expression';
 import {listVariableNames} from '../expression/expression';
 import {evaluateDefinition, includeDependencies} from '../resolveVariables';
 import type {ResolvedVariables} from '../resolveVariables';
-import {hasOverflowingDecimals, padDecimals} from '../template/decimals';
+import {
+  getMaxReadingCount,
+  hasSurplusDecimals,
+  listAxisReadings,
+} from '../template/decimals';
 import {calculateAxisValue, evaluateAxis} from '../template/evaluateAxis';
 import type {TemplateAxis} from '../template/parseTemplate';
 import type {VariableName} from '../variables';
@@ -18,17 +22,21 @@ export interface Dimension {
   stride: number;
 }
 
-/** The results of one axis per combination of its own empty variables. */
+/**
+ * The results of one axis. Each combination of its own empty variables has
+ * `readingCount` consecutive entries, one per possible reading.
+ */
 export interface AxisTable {
   axis: TemplateAxis;
   dimensions: Dimension[];
-  size: number;
-  /** Returns null if the combination yields no valid axis. */
-  evaluateFieldDigits: (index: number) => string[] | null;
-  /** Returns `calculateAxisValue`, or NaN. Evaluates each index only once. */
-  getValue: (index: number) => number;
-  /** Returns the sum of the digits of a valid combination. */
-  getDigitSum: (index: number) => number;
+  combinationCount: number;
+  readingCount: number;
+
+  /** Returns `calculateAxisValue`, or NaN. Evaluates each combination only once. */
+  getValue: (entryIndex: number) => number;
+  /** Both require that `getValue(entryIndex)` is not NaN. */
+  getFieldDigits: (entryIndex: number) => string[];
+  getDigitSum: (entryIndex: number) => number;
 }
 
 const NOT_EVALUATED = Infinity;
@@ -77,43 +85,63 @@ export function createAxisTable(
   const pendingDefinitions: [VariableName, Expression][] = [
     ...variables.definitions,
   ].filter(([name]) => names.includes(name) && !variables.values[name]);
-  const size = countCombinations(dimensions);
-  const axisValues = new Float64Array(size).fill(NOT_EVALUATED);
-  const digitSums = new Float32Array(size).fill(NOT_EVALUATED);
+  const combinationCount = countCombinations(dimensions);
+  const readingCount = getMaxReadingCount(axis);
+  const entryCount = combinationCount * readingCount;
+  const axisValues = new Float64Array(entryCount).fill(NOT_EVALUATED);
+  const digitSums = new Uint16Array(entryCount);
   const values = {...variables.values};
 
-  function evaluateFieldDigits(index: number): string[] | null {
+  function listReadings(combinationIndex: number): string[][] {
     for (const dimension of dimensions) {
-      values[dimension.name] = dimension.operands[getOffset(dimension, index)];
+      values[dimension.name] =
+        dimension.operands[getOffset(dimension, combinationIndex)];
     }
     for (const [name, definition] of pendingDefinitions) {
       const operand = evaluateDefinition(definition, values);
       if (!operand.ok) {
-        return null;
+        return [];
       }
       values[name] = operand.value;
     }
     const {fieldDigits, error} = evaluateAxis(axis, values);
-    return error || hasOverflowingDecimals(axis, fieldDigits)
-      ? null
-      : padDecimals(axis, fieldDigits, 'beforeLastGroup');
+    const readings = error ? [] : listAxisReadings(axis, fieldDigits);
+    return readings.filter(reading => !hasSurplusDecimals(axis, reading));
   }
 
-  function getValue(index: number): number {
-    if (axisValues[index] === NOT_EVALUATED) {
-      const digits = evaluateFieldDigits(index);
-      axisValues[index] = digits ? calculateAxisValue(axis, digits) : NaN;
+  function getValue(entryIndex: number): number {
+    if (axisValues[entryIndex] === NOT_EVALUATED) {
+      const combinationIndex = Math.floor(entryIndex / readingCount);
+      const readings = listReadings(combinationIndex);
+      for (let index = 0; index < readingCount; index++) {
+        axisValues[combinationIndex * readingCount + index] =
+          index < readings.length
+            ? calculateAxisValue(axis, readings[index])
+            : NaN;
+      }
     }
-    return axisValues[index];
+    return axisValues[entryIndex];
   }
 
-  function getDigitSum(index: number): number {
-    if (digitSums[index] === NOT_EVALUATED) {
-      const digits = evaluateFieldDigits(index) ?? [];
-      digitSums[index] = calculateDigitSum(digits.join(''));
-    }
-    return digitSums[index];
+  function getFieldDigits(entryIndex: number): string[] {
+    const readings = listReadings(Math.floor(entryIndex / readingCount));
+    return readings[entryIndex % readingCount];
   }
 
-  return {axis, dimensions, size, evaluateFieldDigits, getValue, getDigitSum};
+  function getDigitSum(entryIndex: number): number {
+    digitSums[entryIndex] ||= calculateDigitSum(
+      getFieldDigits(entryIndex).join(''),
+    );
+    return digitSums[entryIndex];
+  }
+
+  return {
+    axis,
+    dimensions,
+    combinationCount,
+    readingCount,
+    getValue,
+    getFieldDigits,
+    getDigitSum,
+  };
 }

@@ -5,46 +5,76 @@ import {METRES_PER_LATITUDE_DEGREE, RADIANS_PER_DEGREE} from './searchArea';
 import {BATCH_SIZE} from './searchCandidates';
 import type {SearchSpace} from './searchSpace';
 
-/**
- * Measures how far each unknown can move the point at most, in metres, whatever
- * values the others have. Yields null after each batch, and the result last.
- */
+export interface Displacements {
+  /** How far each unknown can move the point at most, in any reading. */
+  distancesM: VariableMap<number>;
+  /** Some combinations yield no coordinate, so the distances do not cover them. */
+  hasInvalidCombinations: boolean;
+  hasSeveralReadings: boolean;
+}
+
+interface TableStatistics extends Omit<Displacements, 'distancesM'> {
+  lowestMagnitude: number;
+}
+
+/** Evaluates both tables in full. Yields null after each batch, and the result last. */
 export function* measureDisplacements({
   dimensions,
   tables,
-}: SearchSpace): Generator<VariableMap<number> | null, void> {
-  const metresPerUnit = yield* measureScales(tables);
-  const displacementsM: VariableMap<number> = {};
+}: SearchSpace): Generator<Displacements | null, void> {
+  const statistics = [yield* scanTable(tables[0]), yield* scanTable(tables[1])];
+  const lowestLat =
+    statistics[tables[0].axis.axis === 'lat' ? 0 : 1].lowestMagnitude;
+  const distancesM: VariableMap<number> = {};
   for (const {name} of dimensions) {
     const firstSpan = yield* measureLargestSpan(tables[0], name);
     const secondSpan = yield* measureLargestSpan(tables[1], name);
-    displacementsM[name] = Math.hypot(
-      firstSpan * metresPerUnit[0],
-      secondSpan * metresPerUnit[1],
+    distancesM[name] = Math.hypot(
+      firstSpan * getMetresPerUnit(tables[0], lowestLat),
+      secondSpan * getMetresPerUnit(tables[1], lowestLat),
     );
   }
-  yield displacementsM;
+  yield {
+    distancesM,
+    hasInvalidCombinations: statistics.some(
+      table => table.hasInvalidCombinations,
+    ),
+    hasSeveralReadings: statistics.some(table => table.hasSeveralReadings),
+  };
 }
 
-/** Returns the metres per unit of each table's values, at their largest. */
-function* measureScales(
-  tables: readonly AxisTable[],
-): Generator<null, number[]> {
-  if (tables[0].axis.format === 'grid') {
-    return [1, 1];
+function getMetresPerUnit({axis}: AxisTable, lat: number): number {
+  if (axis.format === 'grid') {
+    return 1;
   }
-  const latTable = tables[0].axis.axis === 'lat' ? tables[0] : tables[1];
-  let lowestLat = 90;
-  for (let index = 0; index < latTable.size; index++) {
-    const lat = Math.abs(latTable.getValue(index));
-    lowestLat = lat < lowestLat ? lat : lowestLat;
+  const scale = axis.axis === 'lat' ? 1 : Math.cos(lat * RADIANS_PER_DEGREE);
+  return METRES_PER_LATITUDE_DEGREE * scale;
+}
+
+function* scanTable(table: AxisTable): Generator<null, TableStatistics> {
+  const statistics = {
+    lowestMagnitude: 90,
+    hasInvalidCombinations: false,
+    hasSeveralReadings: false,
+  };
+  const entryCount = table.combinationCount * table.readingCount;
+  for (let index = 0; index < entryCount; index++) {
+    const magnitude = Math.abs(table.getValue(index));
+    const isFirstReading = index % table.readingCount === 0;
+    if (Number.isNaN(magnitude)) {
+      statistics.hasInvalidCombinations ||= isFirstReading;
+    } else {
+      statistics.hasSeveralReadings ||= !isFirstReading;
+      statistics.lowestMagnitude = Math.min(
+        statistics.lowestMagnitude,
+        magnitude,
+      );
+    }
     if (index % BATCH_SIZE === 0) {
       yield null;
     }
   }
-  const latScale = METRES_PER_LATITUDE_DEGREE;
-  const lonScale = latScale * Math.cos(lowestLat * RADIANS_PER_DEGREE);
-  return tables.map(table => (table === latTable ? latScale : lonScale));
+  return statistics;
 }
 
 /** Returns the largest difference of two values that differ only in `name`. */
@@ -58,17 +88,21 @@ function* measureLargestSpan(
   }
   let largestSpan = 0;
   let visitedCount = 0;
-  for (let start = 0; start < table.size; start++) {
+  for (let start = 0; start < table.combinationCount; start++) {
     if (getOffset(dimension, start) > 0) {
       continue;
     }
     let min = Infinity;
     let max = -Infinity;
     for (let offset = 0; offset < dimension.operands.length; offset++) {
-      // NaN, an invalid combination, fails both comparisons.
-      const value = table.getValue(start + offset * dimension.stride);
-      min = value < min ? value : min;
-      max = value > max ? value : max;
+      const firstEntryIndex =
+        (start + offset * dimension.stride) * table.readingCount;
+      for (let index = 0; index < table.readingCount; index++) {
+        // NaN, an absent reading, fails both comparisons.
+        const value = table.getValue(firstEntryIndex + index);
+        min = value < min ? value : min;
+        max = value > max ? value : max;
+      }
       if (++visitedCount % BATCH_SIZE === 0) {
         yield null;
       }

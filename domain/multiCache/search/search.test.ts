@@ -94,10 +94,39 @@ describe('searchCandidates', () => {
     expect(runSearch('N 47° A2.123 E 008° 32.456').matchCount).toBe(6);
   });
 
-  it('completes short decimals with leading zeros', () => {
-    const {candidates} = runSearch('N 47° 22.(A×7) E 008° 32.456');
+  it('lists every reading that the live result offers', () => {
+    const formula = 'N 47° 22.(A×B) E 008° 32.C(A+3)';
+    const digits = [...'0123'];
+    const expected = digits.flatMap(A =>
+      digits.flatMap(B =>
+        digits.flatMap(C => {
+          const result = evaluateTemplate(formula, {A, B, C});
+          return result.status === 'solved' ? result.readings : [];
+        }),
+      ),
+    );
 
-    expect(candidates[6].text).toBe('N 47° 22.042 E 008° 32.456');
+    const space = getValue(createSpace(formula, {}, 3));
+
+    expect([...searchCandidates(space, {})].pop()).toMatchObject({
+      checkedRatio: 1,
+      matchCount: expected.length,
+    });
+  });
+
+  it('tests the distance of each reading', () => {
+    const area = {center: {lat: 47.37367, lon: 8.54093}, radiusM: 5};
+    const result = runSearch('N 47° 22.(A×7) E 008° 32.456', {area});
+
+    expect(result.candidates).toMatchObject([
+      {inputs: {A: '6'}, text: 'N 47° 22.420 E 008° 32.456'},
+    ]);
+  });
+
+  it('carries a sum above 999 into the minutes', () => {
+    const {candidates} = runSearch('N 47° 22.812+A×100 E 008° 32.456');
+
+    expect(candidates[9].text).toBe('N 47° 23.712 E 008° 32.456');
   });
 
   it('filters by the digit sum of the coordinate', () => {
@@ -142,7 +171,10 @@ describe('searchCandidates', () => {
     const space = getValue(createSpace('N 47° 22.ABC E 008° 32.DEF'));
     const [firstProgress] = searchCandidates(space, {});
 
-    expect(firstProgress).toMatchObject({checkedCount: 100, matchCount: 100});
+    expect(firstProgress).toMatchObject({
+      checkedRatio: 0.0001,
+      matchCount: 100,
+    });
   });
 });
 
@@ -151,20 +183,41 @@ describe('measureDisplacements', () => {
     [...measureDisplacements(getValue(createSpace(formula)))].pop();
 
   it('measures each unknown over its whole range', () => {
-    expect(measureFormula('N 47° 22.B23 E 008° 32.45F')).toEqual({
+    expect(measureFormula('N 47° 22.B23 E 008° 32.45F')?.distancesM).toEqual({
       B: expect.closeTo(1668, 0),
       F: expect.closeTo(11.3, 1),
     });
   });
 
   it('assumes the worst values of the other unknowns', () => {
-    expect(measureFormula('N 47° 22.(A×B) E 008° 32.456')?.A).toBeCloseTo(
-      150,
-      0,
-    );
+    expect(
+      measureFormula('N 47° 22.(100+A×B) E 008° 32.456')?.distancesM.A,
+    ).toBeCloseTo(150, 0);
   });
 
+  it('covers sums that carry', () => {
+    const result = measureFormula('N 47° 22.812+A×100 E 008° 32.456');
+
+    expect(result?.distancesM.A).toBeCloseTo(1668, 0);
+  });
+
+  it.each([
+    ['22.12A', false, false],
+    ['22.500-A×100', true, false],
+    ['22.4A', false, true],
+  ])(
+    'reports for %s invalid combinations: %s, several readings: %s',
+    (minutes, hasInvalidCombinations, hasSeveralReadings) => {
+      expect(measureFormula(`N 47° ${minutes} E 008° 32.456`)).toMatchObject({
+        hasInvalidCombinations,
+        hasSeveralReadings,
+      });
+    },
+  );
+
   it('combines both axes', () => {
-    expect(measureFormula('264731A / 118694A')?.A).toBeCloseTo(12.73);
+    expect(measureFormula('264731A / 118694A')?.distancesM.A).toBeCloseTo(
+      12.73,
+    );
   });
 });

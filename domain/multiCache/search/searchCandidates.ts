@@ -4,14 +4,13 @@ import {renderTemplate} from '../template/renderTemplate';
 import type {RenderedTemplate} from '../template/renderTemplate';
 import type {VariableMap} from '../variables';
 import {getOffset} from './axisTable';
-
 import {METRES_PER_LATITUDE_DEGREE, createAreaTest} from './searchArea';
 import type {SearchArea} from './searchArea';
 import type {SearchSpace} from './searchSpace';
 
 export const MAX_LISTED_CANDIDATE_COUNT = 100;
 
-/** Combinations between two yields. */
+/** Table entries between two yields. */
 export const BATCH_SIZE = 100;
 
 export interface SearchFilters {
@@ -29,21 +28,24 @@ export interface Candidate extends RenderedTemplate {
 }
 
 export interface SearchProgress {
-  checkedCount: number;
+  /** From 0 to 1. */
+  checkedRatio: number;
+  /** Each reading of a combination is a match of its own. */
   matchCount: number;
   /** The first `MAX_LISTED_CANDIDATE_COUNT` matches. */
   candidates: readonly Candidate[];
 }
 
 /**
- * The combinations that share one result of the first axis. They are
- * consecutive both in the space and in the table of the second axis.
+ * One entry of the first table with the consecutive entries of the second that
+ * combine with it, its columns.
  */
 interface Row {
-  firstTableIndex: number;
-  secondTableStart: number;
+  firstEntryIndex: number;
+  secondEntryStart: number;
+  columnCount: number;
+  /** The index in the space of the first column's combination. */
   spaceStart: number;
-  length: number;
 }
 
 /**
@@ -70,31 +72,41 @@ export function* searchCandidates(
     }
   }
 
-  for (let rowIndex = 0; rowIndex < space.tables[0].size; rowIndex++) {
+  const rowCount =
+    space.tables[0].combinationCount * space.tables[0].readingCount;
+  for (let rowIndex = 0; rowIndex < rowCount; rowIndex++) {
     const row = getRow(space, rowIndex);
     if (!canRowMatch(space, row, filters)) {
-      yield {checkedCount: row.spaceStart + row.length, matchCount, candidates};
+      yield {checkedRatio: (rowIndex + 1) / rowCount, matchCount, candidates};
       continue;
     }
-    for (let start = 0; start < row.length; start += BATCH_SIZE) {
-      const end = Math.min(start + BATCH_SIZE, row.length);
+    for (let start = 0; start < row.columnCount; start += BATCH_SIZE) {
+      const end = Math.min(start + BATCH_SIZE, row.columnCount);
       checkBatch(row, start, end);
-      yield {checkedCount: row.spaceStart + end, matchCount, candidates};
+      const checkedRatio = (rowIndex + end / row.columnCount) / rowCount;
+      yield {checkedRatio, matchCount, candidates};
     }
   }
 }
 
 function getRow(
   {combinationCount, tables}: SearchSpace,
-  rowIndex: number,
+  firstEntryIndex: number,
 ): Row {
-  const length = combinationCount / tables[0].size;
-  const rowsPerSharedCombination = combinationCount / tables[1].size;
+  const firstOnlyCount = combinationCount / tables[1].combinationCount;
+  const secondOnlyCount = combinationCount / tables[0].combinationCount;
+  const firstCombinationIndex = Math.floor(
+    firstEntryIndex / tables[0].readingCount,
+  );
+  const sharedCombinationIndex = Math.floor(
+    firstCombinationIndex / firstOnlyCount,
+  );
+  const columnCount = secondOnlyCount * tables[1].readingCount;
   return {
-    firstTableIndex: rowIndex,
-    secondTableStart: Math.floor(rowIndex / rowsPerSharedCombination) * length,
-    spaceStart: rowIndex * length,
-    length,
+    firstEntryIndex,
+    secondEntryStart: sharedCombinationIndex * columnCount,
+    columnCount,
+    spaceStart: firstCombinationIndex * secondOnlyCount,
   };
 }
 
@@ -104,7 +116,7 @@ function canRowMatch(
   {area}: SearchFilters,
 ): boolean {
   const {axis, format} = tables[0].axis;
-  const value = tables[0].getValue(row.firstTableIndex);
+  const value = tables[0].getValue(row.firstEntryIndex);
   if (!area || axis !== 'lat' || format === 'grid') {
     return !Number.isNaN(value);
   }
@@ -121,55 +133,61 @@ function createMatcher(
 ): (row: Row, column: number) => LatLon | null {
   const [firstTable, secondTable] = space.tables;
   const isInArea = area && createAreaTest(area);
-  return ({firstTableIndex, secondTableStart, spaceStart}, column) => {
+  return (row, column) => {
+    const {firstEntryIndex, secondEntryStart} = row;
     if (
       unknownSum !== undefined &&
-      unknownSum !== sumUnknowns(space, spaceStart + column)
+      unknownSum !==
+        listUnknownValues(space, row, column).reduce(
+          (sum, value) => sum + value,
+        )
     ) {
       return null;
     }
-    const secondTableIndex = secondTableStart + column;
-    const secondValue = secondTable.getValue(secondTableIndex);
+    const secondEntryIndex = secondEntryStart + column;
+    const secondValue = secondTable.getValue(secondEntryIndex);
     if (Number.isNaN(secondValue)) {
       return null;
     }
     if (
       digitSum !== undefined &&
       digitSum !==
-        firstTable.getDigitSum(firstTableIndex) +
-          secondTable.getDigitSum(secondTableIndex)
+        firstTable.getDigitSum(firstEntryIndex) +
+          secondTable.getDigitSum(secondEntryIndex)
     ) {
       return null;
     }
-    const firstValue = firstTable.getValue(firstTableIndex);
+    const firstValue = firstTable.getValue(firstEntryIndex);
     const point = locatePoint(space.template, firstValue, secondValue);
     return point && (!isInArea || isInArea(point)) ? point : null;
   };
 }
 
-function sumUnknowns({dimensions}: SearchSpace, index: number): number {
-  return dimensions.reduce(
-    (sum, dimension) =>
-      sum + Number(dimension.operands[getOffset(dimension, index)].digits),
-    0,
+/** Returns one value per dimension of the space. */
+function listUnknownValues(
+  {dimensions, tables}: SearchSpace,
+  row: Row,
+  column: number,
+): number[] {
+  const index = row.spaceStart + Math.floor(column / tables[1].readingCount);
+  return dimensions.map(dimension =>
+    Number(dimension.operands[getOffset(dimension, index)].digits),
   );
 }
 
 function createCandidate(
-  {template, tables, dimensions}: SearchSpace,
+  space: SearchSpace,
   row: Row,
   column: number,
   point: LatLon,
 ): Candidate {
   const axisDigits = [
-    tables[0].evaluateFieldDigits(row.firstTableIndex) ?? [],
-    tables[1].evaluateFieldDigits(row.secondTableStart + column) ?? [],
+    space.tables[0].getFieldDigits(row.firstEntryIndex),
+    space.tables[1].getFieldDigits(row.secondEntryStart + column),
   ];
+  const values = listUnknownValues(space, row, column);
   const inputs = Object.fromEntries(
-    dimensions.map(dimension => [
-      dimension.name,
-      dimension.operands[getOffset(dimension, row.spaceStart + column)].digits,
-    ]),
+    space.dimensions.map(({name}, index) => [name, String(values[index])]),
   );
-  return {...renderTemplate(template, axisDigits), inputs, point};
+  return {...renderTemplate(space.template, axisDigits), inputs, point};
 }

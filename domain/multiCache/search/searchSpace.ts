@@ -15,7 +15,7 @@ import type {AxisTable, Dimension} from './axisTable';
 
 const MAX_UNKNOWN_COUNT = 6;
 export const MAX_UNKNOWN_VALUE = 9999;
-/** Bounds the two axis tables at 12 MB each. */
+/** Bounds the two axis tables at 10 MB per reading. */
 export const MAX_COMBINATION_COUNT = 1_000_000;
 
 /** A template that yields a point once its unknowns have values. */

@@ -1,22 +1,17 @@
 /** Geocaching coordinates have minutes with exactly three decimals. */
+import {MAX_DEGREES} from '../../coordinates/axis';
 import type {TextRange} from '../formulaError';
+import {calculateAxisValue} from './evaluateAxis';
 import type {TemplateAxis} from './parseTemplate';
-
-const MINUTE_DECIMAL_COUNT = 3;
 
 export interface DecimalsWarning {
   code: 'too-few-decimals' | 'too-many-decimals';
   range: TextRange;
 }
 
-/**
- * Where zeros complete short decimals. For `5(A×B)` = 56 these give 560, 056
- * and 506. Unless a group ends the decimals, the last two are the same.
- */
-export const PADDINGS = ['trailing', 'leading', 'beforeLastGroup'] as const;
-type Padding = (typeof PADDINGS)[number];
-
+const MINUTE_DECIMAL_COUNT = 3;
 const DECIMALS_INDEX = 2;
+const MINUTES_PER_DEGREE = 60;
 
 /** Returns a warning if computed minutes lack exactly three decimals. */
 export function checkDecimals(
@@ -36,28 +31,86 @@ export function checkDecimals(
   };
 }
 
-/** Returns `fieldDigits` with short computed decimals completed by zeros. */
-export function padDecimals(
+/** Lists the field digits that `fieldDigits` can mean, the literal value first. */
+export function listAxisReadings(
   axis: TemplateAxis,
   fieldDigits: string[],
-  padding: Padding,
-): string[] {
-  if (
-    fieldDigits.length <= DECIMALS_INDEX ||
-    checkDecimals(axis, fieldDigits)?.code !== 'too-few-decimals'
-  ) {
-    return fieldDigits;
+): string[][] {
+  const warning = checkDecimals(axis, fieldDigits);
+  if (!warning || fieldDigits.length <= DECIMALS_INDEX) {
+    return [fieldDigits];
   }
-  const [degrees, minutes, decimals] = fieldDigits;
-  if (padding === 'trailing') {
-    return [degrees, minutes, decimals.padEnd(MINUTE_DECIMAL_COUNT, '0')];
+  return warning.code === 'too-few-decimals'
+    ? listPaddedReadings(axis, fieldDigits)
+    : [fieldDigits, ...listCarriedReadings(axis, fieldDigits)];
+}
+
+/** Returns an upper bound for the length of `listAxisReadings`. */
+export function getMaxReadingCount(axis: TemplateAxis): number {
+  // One slot gives 420 or 042; two slots can also give 402.
+  const slotCount = countDecimalSlots(axis);
+  return hasComputedMinutes(axis) && slotCount < MINUTE_DECIMAL_COUNT
+    ? slotCount + 1
+    : 1;
+}
+
+/** Returns whether the decimals exceed both three digits and their slots. */
+export function hasSurplusDecimals(
+  axis: TemplateAxis,
+  fieldDigits: readonly string[],
+): boolean {
+  return (
+    checkDecimals(axis, fieldDigits)?.code === 'too-many-decimals' &&
+    fieldDigits[DECIMALS_INDEX].length > countDecimalSlots(axis)
+  );
+}
+
+/** `12.42` is 12.420 or 12.042; from `12.4(A+B)` it may also be 12.402. */
+function listPaddedReadings(
+  axis: TemplateAxis,
+  [degrees, minutes, decimals]: readonly string[],
+): string[][] {
+  const paddedDecimals = new Set([
+    decimals.padEnd(MINUTE_DECIMAL_COUNT, '0'),
+    decimals.padStart(MINUTE_DECIMAL_COUNT, '0'),
+  ]);
+  if (axis.fields[DECIMALS_INDEX].parts[1]?.kind === 'group') {
+    paddedDecimals.add(`${decimals[0]}0${decimals[1]}`);
   }
-  // Two parts that yield fewer than three digits yield one digit each.
-  const secondPart = axis.fields[DECIMALS_INDEX].parts[1];
-  if (padding === 'beforeLastGroup' && secondPart?.kind === 'group') {
-    return [degrees, minutes, `${decimals[0]}0${decimals[1]}`];
+  return Array.from(paddedDecimals, padded => [degrees, minutes, padded]);
+}
+
+/** One calculation counts thousandths of a minute: `22.812 + 345` is 23.157. */
+function listCarriedReadings(
+  axis: TemplateAxis,
+  [degrees, minutes, decimals]: readonly string[],
+): string[][] {
+  const {parts} = axis.fields[DECIMALS_INDEX];
+  if (parts.length > 1 || !['binary', 'group'].includes(parts[0].kind)) {
+    return [];
   }
-  return [degrees, minutes, decimals.padStart(MINUTE_DECIMAL_COUNT, '0')];
+  const totalMinutes =
+    Number(degrees) * MINUTES_PER_DEGREE +
+    Number(minutes) +
+    Number(decimals.slice(0, -MINUTE_DECIMAL_COUNT));
+  const reading = [
+    String(Math.floor(totalMinutes / MINUTES_PER_DEGREE)).padStart(
+      degrees.length,
+      '0',
+    ),
+    String(totalMinutes % MINUTES_PER_DEGREE).padStart(2, '0'),
+    decimals.slice(-MINUTE_DECIMAL_COUNT),
+  ];
+  const isInRange =
+    Math.abs(calculateAxisValue(axis, reading)) <= MAX_DEGREES[axis.axis];
+  return isInRange ? [reading] : [];
+}
+
+function countDecimalSlots({fields}: TemplateAxis): number {
+  return (fields[DECIMALS_INDEX]?.parts ?? []).reduce(
+    (count, part) => count + (part.kind === 'integer' ? part.digits.length : 1),
+    0,
+  );
 }
 
 function hasComputedMinutes({format, fields}: TemplateAxis): boolean {
@@ -67,21 +120,5 @@ function hasComputedMinutes({format, fields}: TemplateAxis): boolean {
       ({role, parts}) =>
         role !== 'degrees' && parts.some(part => part.kind !== 'integer'),
     )
-  );
-}
-
-/** Returns whether the decimals exceed both three digits and their slots. */
-export function hasOverflowingDecimals(
-  axis: TemplateAxis,
-  fieldDigits: readonly string[],
-): boolean {
-  return (
-    checkDecimals(axis, fieldDigits)?.code === 'too-many-decimals' &&
-    fieldDigits[DECIMALS_INDEX].length >
-      axis.fields[DECIMALS_INDEX].parts.reduce(
-        (count, part) =>
-          count + (part.kind === 'integer' ? part.digits.length : 1),
-        0,
-      )
   );
 }
