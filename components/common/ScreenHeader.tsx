@@ -1,5 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -26,7 +26,7 @@ export interface ScreenHeaderProps {
 const MAX_HEADER_FONT_SCALE = 1.3;
 
 /** The fixed title bar. Its background retracts by `scrollOffset`, up to `overlap`. */
-export function ScreenHeader({
+export const ScreenHeader = memo(function TitleBar({
   title,
   subtitle,
   onBack,
@@ -90,7 +90,7 @@ export function ScreenHeader({
       {actions}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

@@ -41,8 +41,8 @@ export function TextToolScreen<Draft extends {text: string}>({
   draft,
   onChangeText,
   createOutput,
-  onTryExample = () => onChangeText(example),
-  onClear = () => onChangeText(''),
+  onTryExample,
+  onClear,
   inputKind,
   controls,
   secondaryControls,
@@ -61,7 +61,7 @@ export function TextToolScreen<Draft extends {text: string}>({
     <ToolScreen
       {...screenProps}
       resultText={output?.text ?? null}
-      onClear={onClear}>
+      onClear={onClear ?? (() => onChangeText(''))}>
       <Card>
         {controls}
         <PuzzleTextField
@@ -77,7 +77,10 @@ export function TextToolScreen<Draft extends {text: string}>({
       {output ? (
         <TextOutputCards {...output} />
       ) : (
-        <ExampleCard help={help} onTryExample={onTryExample} />
+        <ExampleCard
+          help={help}
+          onTryExample={onTryExample ?? (() => onChangeText(example))}
+        />
       )}
       {children}
     </ToolScreen>
