@@ -1,6 +1,13 @@
 import {useScrollToTop} from '@react-navigation/native';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
@@ -37,7 +44,9 @@ export function CodeTableListScreen({
     () => createTableSearchIndex(loadCodeTableIndex(), language),
     [language],
   );
-  const queryMatches = searchTables(searchIndex, query);
+  // The field shows a keystroke first; drawing the new rows follows at a lower priority.
+  const deferredQuery = useDeferredValue(query);
+  const queryMatches = searchTables(searchIndex, deferredQuery);
   const matches = category
     ? queryMatches.filter(summary => summary.category === category)
     : queryMatches;
@@ -46,7 +55,7 @@ export function CodeTableListScreen({
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
-  }, [query, category]);
+  }, [deferredQuery, category]);
 
   const selectCategory = useCallback(
     (nextCategory: CodeTableCategory | undefined) =>

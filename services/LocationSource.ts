@@ -21,7 +21,7 @@ export interface LocationFix extends Coordinate {
 export type LocationErrorCode =
   'permission-denied' | 'services-disabled' | 'position-unavailable';
 
-export interface LocationObserver {
+interface LocationObserver {
   onFix(fix: LocationFix): void;
   onError(code: LocationErrorCode): void;
 }

@@ -133,7 +133,7 @@ function SheetBackground({style}: BottomSheetBackgroundProps): ReactElement {
   );
 }
 
-export function SheetHandle(): ReactElement {
+function SheetHandle(): ReactElement {
   const {colors} = useTheme();
   return <View style={[styles.handle, {backgroundColor: colors.border}]} />;
 }

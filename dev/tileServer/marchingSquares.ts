@@ -13,7 +13,7 @@ interface Sample {
 }
 
 /** The four corners of one grid cell, clockwise. */
-export type Cell = readonly Sample[];
+type Cell = readonly Sample[];
 
 const CELLS_PER_SIDE = 32;
 /** Lines just outside the square are wide enough to reach into it. */

@@ -8,7 +8,7 @@ import {TILE_BEHAVIORS} from './protocol';
 import type {TileServerAddress} from './protocol';
 import {TileSession} from './TileSession';
 
-export interface TileServer {
+interface TileServer {
   address: TileServerAddress;
   close(): void;
 }

@@ -5,7 +5,7 @@ import {splitIntoChunks} from '../text/splitIntoChunks';
 export const ASCII_BASES = ['decimal', 'hex', 'binary', 'octal'] as const;
 export type AsciiBase = (typeof ASCII_BASES)[number];
 
-export interface AsciiError {
+interface AsciiError {
   code: 'invalid-digits' | 'incomplete-byte' | 'unassigned-code';
   token: string;
 }

@@ -10,7 +10,7 @@ import {
 
 /** The number of distinct groups. With 24, J shares the group of I, and V that of U. */
 export const BACON_ALPHABETS = ['24', '26'] as const;
-export type BaconAlphabet = (typeof BACON_ALPHABETS)[number];
+type BaconAlphabet = (typeof BACON_ALPHABETS)[number];
 
 export interface BaconOptions {
   alphabet: BaconAlphabet;

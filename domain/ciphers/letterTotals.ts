@@ -5,7 +5,7 @@ import {
   type LetterValue,
 } from './letterValues';
 
-export interface LetterTotals {
+interface LetterTotals {
   sum: number;
   /** The digit sum of `sum`. */
   digitSum: number;

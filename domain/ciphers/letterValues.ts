@@ -5,7 +5,7 @@ import {expandUmlauts, foldAccents} from '../text/foldAccents';
  * 27 to 30 (`appended`). Every other accented letter counts as its base letter.
  */
 export const ACCENT_MODES = ['base', 'expanded', 'appended'] as const;
-export type AccentMode = (typeof ACCENT_MODES)[number];
+type AccentMode = (typeof ACCENT_MODES)[number];
 
 export interface LetterValue {
   letter: string;

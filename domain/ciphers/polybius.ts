@@ -14,7 +14,7 @@ import {
 export const POLYBIUS_SIZES = ['5', '6'] as const;
 export type PolybiusSize = (typeof POLYBIUS_SIZES)[number];
 
-export interface PolybiusSquare {
+interface PolybiusSquare {
   rows: string[];
   code: GroupCode;
 }

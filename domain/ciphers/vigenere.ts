@@ -4,7 +4,7 @@ import {normalizeTypedText} from '../text/normalizeTypedText';
 import {LOWERCASE_LETTERS, UPPERCASE_LETTERS} from './alphabets';
 import type {Direction} from './direction';
 
-export type VigenereKeyError =
+type VigenereKeyError =
   {code: 'empty-input'} | {code: 'invalid-key-character'; character: string};
 
 /** Returns the shift of each letter of `key`, A = 0. Accents, spaces and punctuation are ignored. */

@@ -5,7 +5,7 @@ import type {LatLon} from './types';
 /** Decimal degrees; degrees and minutes; degrees, minutes and seconds. */
 export type AngleNotation = 'dd' | 'dm' | 'dms';
 
-export interface FormattedAngle {
+interface FormattedAngle {
   hemisphere: Hemisphere;
   /** The angle without its sign, such as `008° 32.561'`. */
   magnitude: string;

@@ -16,7 +16,7 @@ import {
   projectWaypoint,
 } from './sphere';
 
-export interface IntersectionError {
+interface IntersectionError {
   code:
     | DegeneratePath
     | 'bearings-diverge'

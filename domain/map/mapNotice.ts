@@ -3,7 +3,7 @@ import type {MapStatus} from './messages';
 import type {SourceFailure} from './sourceFailure';
 import type {TileProgress} from './tileState';
 
-export type MapNotice =
+type MapNotice =
   | 'offline'
   | 'loading'
   | 'osm-refused'

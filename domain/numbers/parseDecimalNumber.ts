@@ -7,7 +7,7 @@ export type DecimalNumberError =
   /** "1,250" and "1.250" are 1.25 in some countries and 1250 in others. */
   | {code: 'ambiguous-separator'; decimalValue: number; groupedValue: number};
 
-export interface DecimalNumberOptions {
+interface DecimalNumberOptions {
   /**
    * The largest magnitude that the field's quantity can plausibly have. Above it, a single
    * separator is decimal: with 360, "123.456" is not ambiguous. It is not a range check.

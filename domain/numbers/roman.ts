@@ -13,7 +13,7 @@ export const ROMAN_SYMBOL_VALUES: Readonly<Record<string, number>> = {
   M: 1000,
 };
 
-export type RomanError =
+type RomanError =
   | {code: 'empty-input'}
   | {code: 'invalid-symbol'; symbol: string}
   | {code: 'numeral-out-of-range'}

@@ -7,10 +7,10 @@ export const TEMPERATURE_SCALES = [
   'rankine',
   'reaumur',
 ] as const;
-export type TemperatureScale = (typeof TEMPERATURE_SCALES)[number];
+type TemperatureScale = (typeof TEMPERATURE_SCALES)[number];
 export type Temperatures = Record<TemperatureScale, number>;
 
-export interface TemperatureError {
+interface TemperatureError {
   code: 'below-absolute-zero' | 'temperature-too-high';
   /** The limit that was passed, on the scale of the input. */
   limit: number;

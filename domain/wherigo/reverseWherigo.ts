@@ -6,11 +6,11 @@ import type {Result} from '../result';
 
 export type WherigoCodes = [string, string, string];
 
-export interface WherigoPoint extends LatLon {
+interface WherigoPoint extends LatLon {
   isTenYearVariant?: true;
 }
 
-export interface WherigoError {
+interface WherigoError {
   code:
     | 'invalid-code-format'
     | 'check-digit-mismatch'

@@ -67,10 +67,10 @@ export function useCandidateSearch(
   return {
     getRangeText: (name, end) =>
       rangeTexts[`${name}.${end}`] ?? DEFAULT_RANGE[end],
-    setRangeText: (name, end, text) =>
-      updateInputs({
-        ranges: formatRangeTexts({...rangeTexts, [`${name}.${end}`]: text}),
-      }),
+    setRangeText(name, end, text) {
+      const key = `${name}.${end}`;
+      updateInputs({ranges: formatRangeTexts({...rangeTexts, [key]: text})});
+    },
     rangeError: spaceResult.ok ? null : spaceResult.error,
     combinationCount: space?.combinationCount ?? 0,
     displacements: displacementRun.progress,

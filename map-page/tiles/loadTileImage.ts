@@ -13,7 +13,7 @@ export interface TileRequest {
   abortController: AbortController;
 }
 
-export interface TileRequestOptions {
+interface TileRequestOptions {
   referrerPolicy: ReferrerPolicy;
   /** True for a server that answers 200 with a white tile where it has no data. */
   isWhiteMissing: boolean;

@@ -12,7 +12,7 @@ const coordinateBufferSchema = z.object({
   copiedText: z.string().default(''),
 });
 
-export type CoordinateBuffer = z.infer<typeof coordinateBufferSchema>;
+type CoordinateBuffer = z.infer<typeof coordinateBufferSchema>;
 
 const initialState: CoordinateBuffer = {
   coordinate: null,

@@ -1,4 +1,4 @@
-import {useCallback} from 'react';
+import {useCallback, useDeferredValue} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
@@ -41,6 +41,9 @@ export function RotationScreen(): ReactElement {
   const {t} = useTranslation();
   const [draft, updateDraft] = useToolDraft('Rotation', draftSchema);
   const rotation = getRotation(draft);
+  const previewText = useDeferredValue(
+    truncateText(draft.text.trimStart(), PREVIEW_LENGTH),
+  );
   const selectShift = useCallback(
     (shift: number) => updateDraft({variant: 'caesar', shift: String(shift)}),
     [updateDraft],
@@ -75,9 +78,9 @@ export function RotationScreen(): ReactElement {
           <ShiftSlider shift={rotation.shift} onChange={selectShift} />
         )
       }>
-      {/[a-z]/i.test(draft.text) && (
+      {/[a-z]/i.test(previewText) && (
         <ShiftList
-          text={truncateText(draft.text.trimStart(), PREVIEW_LENGTH)}
+          text={previewText}
           direction={draft.direction}
           selectedShift={rotation.variant === 'caesar' ? rotation.shift : null}
           onSelect={selectShift}

@@ -17,7 +17,7 @@ const MAX_SCALE = 2;
 const MAX_TRANSLATION = 100;
 
 /** Returns a uniformly distributed number from `min` to `max`. */
-export type RandomGenerator = (min: number, max: number) => number;
+type RandomGenerator = (min: number, max: number) => number;
 
 /** The Park–Miller generator. `seed` is a positive integer. */
 export function createRandomGenerator(seed: number): RandomGenerator {

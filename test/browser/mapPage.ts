@@ -73,7 +73,7 @@ export async function listRequests(tileServer, sourceId) {
 }
 
 /** Position of the pin's tip relative to the centre of the map, in CSS pixels. */
-export function getPinOffset(page) {
+function getPinOffset(page) {
   return getMapFrame(page)
     .locator('body')
     .evaluate(body => {

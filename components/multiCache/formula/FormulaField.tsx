@@ -44,7 +44,7 @@ export function FormulaField({
         content="template"
         autoCapitalize="characters"
         label={label}
-        placeholder={EXAMPLE_FORMULA}
+        example={EXAMPLE_FORMULA}
         value={text}
         maxLength={MAX_TEMPLATE_LENGTH}
         error={error && t(`multiCache.errors.${error.code}`)}

@@ -48,7 +48,7 @@ export function ProjectionFields({
       )}
       <QuantityField
         label={t('multiCache.projection.bearing')}
-        placeholder="A×10+B"
+        example="A×10+B"
         text={stage.bearingFormula}
         unitSuffix="°"
         quantity={projection.bearing}
@@ -57,7 +57,7 @@ export function ProjectionFields({
       />
       <QuantityField
         label={t('multiCache.projection.distance')}
-        placeholder="C×25"
+        example="C×25"
         text={stage.distanceFormula}
         unitSuffix={` ${stage.distanceUnit}`}
         quantity={projection.distance}

@@ -8,7 +8,7 @@ import {ProductHints} from '../formula/ProductHints';
 
 interface QuantityFieldProps {
   label: string;
-  placeholder: string;
+  example: string;
   text: string;
   unitSuffix: string;
   quantity: QuantitySolution;

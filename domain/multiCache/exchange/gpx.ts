@@ -4,14 +4,14 @@ import {foldAccents} from '../../text/foldAccents';
 import type {MultiCacheProject} from '../project';
 import type {ProjectSolution} from '../solveProject';
 
-export interface GpxWaypoint {
+interface GpxWaypoint {
   kind: 'stage' | 'final';
   name: string;
   point: LatLon;
 }
 
 /** The translated names of waypoints that have none of their own. */
-export interface DefaultWaypointNames {
+interface DefaultWaypointNames {
   finalName: string;
   formatStageName: (stageNumber: number) => string;
 }

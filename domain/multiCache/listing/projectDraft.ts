@@ -19,7 +19,7 @@ import {isCalculation} from './isCalculation';
 import type {Listing} from './parseListing';
 
 export const WAYPOINT_ROLES = ['stage', 'final', 'skipped'] as const;
-export type WaypointRole = (typeof WAYPOINT_ROLES)[number];
+type WaypointRole = (typeof WAYPOINT_ROLES)[number];
 
 export interface DraftWaypoint extends TemplateFacts {
   template: string;

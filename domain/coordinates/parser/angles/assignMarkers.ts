@@ -3,7 +3,7 @@ import {filterMarkers} from './readGap';
 import type {Gap, Marker} from './readGap';
 
 /** The markers of the first and the second angle of a pair. */
-export interface MarkerPair {
+interface MarkerPair {
   first?: Marker;
   second?: Marker;
 }

@@ -4,7 +4,7 @@ import {scanChunk} from './scanChunk';
 import type {Scan} from './scanChunk';
 import {isAxisStart, scanField} from './scanField';
 
-export interface AngleScan {
+interface AngleScan {
   end: number;
   notation: AngleNotation;
 }
