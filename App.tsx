@@ -10,35 +10,37 @@ import {LocationTracker} from './components/app/LocationTracker';
 import {ToastHost} from './components/app/ToastHost';
 import {usePersistedStore} from './hooks/usePersistedStore';
 import {ServicesContext} from './hooks/useServices';
-import {useTheme} from './hooks/useTheme';
+import {ThemeContext, useSystemTheme} from './hooks/useTheme';
 import {RootNavigator} from './navigation/RootNavigator';
 import {CrashScreen} from './screens/CrashScreen';
 import type {Services} from './services/Services';
 
 export function App({services}: {services: Services}): ReactElement {
-  const {colors} = useTheme();
+  const theme = useSystemTheme();
   const store = usePersistedStore(services);
 
   return (
     <GestureHandlerRootView
-      style={[styles.root, {backgroundColor: colors.headerEnd}]}>
-      <SafeAreaProvider>
-        <KeyboardProvider preload={false}>
-          {store && (
-            <ServicesContext value={services}>
-              <StoreProvider store={store}>
-                <LanguageProvider>
-                  <ErrorBoundary FallbackComponent={CrashScreen}>
-                    <LocationTracker />
-                    <RootNavigator />
-                  </ErrorBoundary>
-                  <ToastHost />
-                </LanguageProvider>
-              </StoreProvider>
-            </ServicesContext>
-          )}
-        </KeyboardProvider>
-      </SafeAreaProvider>
+      style={[styles.root, {backgroundColor: theme.colors.headerEnd}]}>
+      <ThemeContext value={theme}>
+        <SafeAreaProvider>
+          <KeyboardProvider preload={false}>
+            {store && (
+              <ServicesContext value={services}>
+                <StoreProvider store={store}>
+                  <LanguageProvider>
+                    <ErrorBoundary FallbackComponent={CrashScreen}>
+                      <LocationTracker />
+                      <RootNavigator />
+                    </ErrorBoundary>
+                    <ToastHost />
+                  </LanguageProvider>
+                </StoreProvider>
+              </ServicesContext>
+            )}
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </ThemeContext>
     </GestureHandlerRootView>
   );
 }

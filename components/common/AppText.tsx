@@ -12,6 +12,13 @@ interface AppTextProps extends TextProps {
   isCentered?: boolean;
 }
 
+/** These variants are large already; growing less keeps each axis of a coordinate on one line. */
+const REDUCED_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  title: 1.4,
+  monoLarge: 1.25,
+  monoMedium: 1.6,
+};
+
 export function AppText({
   variant = 'body',
   color = 'text',
@@ -22,7 +29,7 @@ export function AppText({
   const {colors} = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={REDUCED_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         styles.text,
         styles[variant],

@@ -44,7 +44,6 @@ export const ScreenHeader = memo(function TitleBar({
 
   return (
     <View
-      testID="screen-header"
       onLayout={event => setLayout(event.nativeEvent.layout)}
       style={[
         styles.header,

@@ -9,7 +9,7 @@ export const codeTables: Translation<typeof source> = {
     ancient: 'Runen & Antike',
     numerals: 'Zahlen',
     fiction: 'Fantasy & Sci-Fi',
-    tactile: 'Tast- & Handalphabete',
+    tactile: 'Tast-/Handzeichen',
     colors: 'Farben',
     machine: 'Maschinencodes',
     scripts: 'Schriften der Welt',

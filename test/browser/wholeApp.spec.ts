@@ -21,7 +21,9 @@ async function visitEveryTool(page) {
 }
 
 async function visitEveryScreen(page) {
-  const tileResponse = page.waitForResponse(/\.jpeg/);
+  const tileResponse = page.waitForResponse(
+    response => response.headers()['content-type'] === 'image/png',
+  );
   await pressButton(page, 'Map');
   await tileResponse;
   await pressButton(page, 'Go');

@@ -23,24 +23,33 @@ const VARIANTS = {
 
 const ANIMATION_TIMEOUT_MS = 400;
 
-/** Runs in the page. Scales every font size, within the limits that the app sets on a phone. */
+/** Runs in the page. Scales text as a phone does: up to its `maxFontSizeMultiplier`. */
 function applyFontScale(fontScale) {
-  const rules = [...document.styleSheets].flatMap(sheet => [...sheet.cssRules]);
-  const inlineStyledElements = document.querySelectorAll('#app [style]');
-  for (const {style} of [...rules, ...inlineStyledElements]) {
-    for (const property of ['fontSize', 'lineHeight']) {
-      if (style?.[property].endsWith('px')) {
-        style[property] = `calc(${style[property]} * var(--font-scale))`;
-      }
+  function getMaxFontScale(element) {
+    const fiberKey = Object.keys(element).find(key =>
+      key.startsWith('__reactFiber'),
+    );
+    let fiber = element[fiberKey];
+    while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) {
+      fiber = fiber.return;
     }
+    return fiber?.memoizedProps.maxFontSizeMultiplier ?? Infinity;
   }
-  const styleElement = document.createElement('style');
-  styleElement.textContent = `
-    :root {--font-scale: ${fontScale}}
-    svg {--font-scale: 1}
-    [data-testid='screen-header'] {--font-scale: 1.3}
-    [role='tablist'] {--font-scale: 1.1}`;
-  document.head.append(styleElement);
+
+  const textElements = [
+    ...document.querySelectorAll('#app :is([dir=auto], span, input, textarea)'),
+  ];
+  const scaledStyles = textElements.map(element => {
+    const scale = Math.min(fontScale, getMaxFontScale(element));
+    const {fontSize, lineHeight} = window.getComputedStyle(element);
+    return {
+      fontSize: `calc(${fontSize} * ${scale})`,
+      lineHeight: `calc(${lineHeight} * ${scale})`,
+    };
+  });
+  textElements.forEach((element, index) =>
+    Object.assign(element.style, scaledStyles[index]),
+  );
 }
 
 async function listAccessibilityViolations(page) {
@@ -61,10 +70,9 @@ async function applyVariant(
 ) {
   await page.setViewportSize({width, height});
   await page.emulateMedia({colorScheme});
-  // react-native-web misses the media event if a render precedes it.
-  await page.waitForFunction(() => new Promise(requestAnimationFrame));
   await changePreviewOptions(page, {locale: language});
   if (fontScale) {
+    await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
     await page.evaluate(applyFontScale, fontScale);
   }
   await page.evaluate(() => document.fonts.ready);

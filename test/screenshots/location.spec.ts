@@ -13,7 +13,7 @@ defineScreenshot('location-waiting', {options: {fix: 'none'}});
 defineScreenshot('location-searching', {
   options: {fix: 'none'},
   beforeLaunch: page => page.clock.install(),
-  prepare: page => page.clock.runFor(31_000),
+  beforeCapture: page => page.clock.runFor(31_000),
 });
 defineScreenshot('location-denied', {
   options: {permission: 'not-requested'},
