@@ -30,16 +30,40 @@ export const SymbolTable = memo(function MemoizedSymbolTable({
         {/* Yoga resolves a percentage minWidth against the content width of the grid's parent. */}
         <View style={styles.grid}>
           {entries.map(([symbol, meaning], index) => (
-            <View key={index} accessible style={[styles.cell, {minWidth}]}>
-              <AppText variant="monoMedium">{symbol}</AppText>
-              <AppText variant={meaningVariant} color="secondaryText">
-                {meaning}
-              </AppText>
-            </View>
+            <SymbolCell
+              key={index}
+              symbol={symbol}
+              meaning={meaning}
+              meaningVariant={meaningVariant}
+              minWidth={minWidth}
+            />
           ))}
         </View>
       </Card>
     </>
+  );
+});
+
+interface SymbolCellProps {
+  symbol: string;
+  meaning: string | number;
+  meaningVariant: TextVariant;
+  minWidth: `${number}%`;
+}
+
+const SymbolCell = memo(function MemoizedSymbolCell({
+  symbol,
+  meaning,
+  meaningVariant,
+  minWidth,
+}: SymbolCellProps): ReactElement {
+  return (
+    <View accessible style={[styles.cell, {minWidth}]}>
+      <AppText variant="monoMedium">{symbol}</AppText>
+      <AppText variant={meaningVariant} color="secondaryText">
+        {meaning}
+      </AppText>
+    </View>
   );
 });
 

@@ -3,17 +3,17 @@ import {defineScreenshot} from './defineScreenshot';
 
 defineScreenshot('crash', {
   async prepare(page) {
-    // Location formats its coordinates with toFixed, so its next render throws.
-    const originalToFixed = await page.evaluateHandle(() => {
-      const {toFixed} = Number.prototype;
+    // Location formats its coordinates with padStart, so its next render throws.
+    const originalPadStart = await page.evaluateHandle(() => {
+      const {padStart} = String.prototype;
       console.error = () => {};
-      Object.assign(Number.prototype, {toFixed: undefined});
-      return toFixed;
+      Object.assign(String.prototype, {padStart: undefined});
+      return padStart;
     });
     await changePreviewOptions(page, {position: 'paris'});
     await page.getByText('Something went wrong').waitFor();
-    await originalToFixed.evaluate(toFixed => {
-      Object.assign(Number.prototype, {toFixed});
+    await originalPadStart.evaluate(padStart => {
+      Object.assign(String.prototype, {padStart});
     });
   },
 });

@@ -53,11 +53,7 @@ export function EncodePanel({
   return (
     <KeyboardAwareList
       data={lines}
-      renderItem={({item}) => (
-        <CardSegment>
-          <EncodedLine table={table} tokens={item} />
-        </CardSegment>
-      )}
+      renderItem={({item}) => <EncodedLine table={table} tokens={item} />}
       // Android would otherwise detach the focused field when it scrolls out of view.
       removeClippedSubviews={false}
       ListHeaderComponent={

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -7,6 +8,7 @@ import {GLYPH_HEIGHT} from '../../../domain/codeTables/types';
 import type {CodeTable} from '../../../domain/codeTables/types';
 import {AppText} from '../../common/AppText';
 import {CaptionedGlyph, GLYPH_SPACING} from '../CaptionedGlyph';
+import {CardSegment} from '../CardSegment';
 
 interface EncodedLineProps {
   table: CodeTable;
@@ -39,7 +41,10 @@ export function estimateTokenWidth(
   }
 }
 
-export function EncodedLine({table, tokens}: EncodedLineProps): ReactElement {
+export const EncodedLine = memo(function MemoizedEncodedLine({
+  table,
+  tokens,
+}: EncodedLineProps): ReactElement {
   const {t} = useTranslation();
 
   function renderToken(token: MessageToken, index: number): ReactElement {
@@ -74,11 +79,13 @@ export function EncodedLine({table, tokens}: EncodedLineProps): ReactElement {
   }
 
   return (
-    <View style={[styles.line, table.isRightToLeft && styles.rightToLeft]}>
-      {tokens.map(renderToken)}
-    </View>
+    <CardSegment>
+      <View style={[styles.line, table.isRightToLeft && styles.rightToLeft]}>
+        {tokens.map(renderToken)}
+      </View>
+    </CardSegment>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Wrapping covers text that is wider than its estimate, such as emoji.
