@@ -25,6 +25,17 @@ function measureNearestDistance(points, target) {
   return Math.min(...points.map(point => calculateDistance(point, target)));
 }
 
+it("intersects the bearings of the example in the geodesy package's documentation", () => {
+  const {value} = intersectLoci(
+    createLine({lat: 51.8853, lon: 0.2545}, 108.547),
+    createLine({lat: 49.0034, lon: 2.5735}, 32.435),
+  );
+
+  expect(value).toEqual([
+    {lat: expect.closeTo(50.9078, 4), lon: expect.closeTo(4.5084, 4)},
+  ]);
+});
+
 describe.each([
   ['bearing', 'bearing'],
   ['circle', 'circle'],

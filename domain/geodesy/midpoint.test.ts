@@ -22,6 +22,19 @@ describe('calculateMidpoint', () => {
     },
   );
 
+  it("matches the example in the geodesy package's documentation", () => {
+    const {value} = calculateMidpoint(
+      {lat: 52.205, lon: 0.119},
+      {lat: 48.857, lon: 2.351},
+      SPHERE,
+    );
+
+    expect(value).toEqual({
+      lat: expect.closeTo(50.5363, 4),
+      lon: expect.closeTo(1.2746, 4),
+    });
+  });
+
   it('takes the short way across the antimeridian', () => {
     const {value} = calculateMidpoint(
       {lat: 0, lon: 179},
