@@ -23,6 +23,8 @@ const NODE_TEST_DIRECTORIES = ['domain', 'scripts', 'dev', 'map-page', 'i18n'];
 module.exports = {
   // The first test of a screen file also loads and transforms the app.
   testTimeout: 120_000,
+  // Screen tests grow a worker's heap to over 2 GB, and such a worker is slow to exit.
+  workerIdleMemoryLimit: '700MB',
   projects: [
     {
       ...sharedConfig,
